@@ -1,0 +1,1 @@
+export const CHART_COLORS = { ink: '#000000', background: '#FFFFFF' } as const;

@@ -1,0 +1,23 @@
+import type { Eye, TestedEye } from '../types/records';
+
+export const EYES: readonly Eye[] = ['right', 'left'];
+
+export const EYE_LABELS: Record<TestedEye, string> = {
+  right: 'Right eye',
+  left: 'Left eye',
+  both: 'Both eyes',
+};
+
+export const EYE_OPTIONS = EYES.map(eye => ({
+  value: eye,
+  label: EYE_LABELS[eye],
+}));
+
+export const TESTED_EYE_OPTIONS: readonly {
+  value: TestedEye;
+  label: string;
+}[] = [...EYE_OPTIONS, { value: 'both', label: EYE_LABELS.both }];
+
+export function getFellowEye(eye: Eye): Eye {
+  return eye === 'right' ? 'left' : 'right';
+}

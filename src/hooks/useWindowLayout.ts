@@ -1,0 +1,31 @@
+import { useWindowDimensions } from 'react-native';
+
+import { TABLET_MIN_WIDTH } from '../theme';
+
+const SHORT_WINDOW_MAX_HEIGHT = 480;
+const LARGE_TEXT_MIN_SCALE = 1.4;
+
+export interface WindowLayout {
+  width: number;
+  height: number;
+  /** The system text size, up to the 2 that Typography allows. */
+  fontScale: number;
+  /** A tablet, or a phone in landscape. */
+  isWide: boolean;
+  /** A phone in landscape. */
+  isShort: boolean;
+  /** Side-by-side text needs a column of its own. */
+  hasLargeText: boolean;
+}
+
+export function useWindowLayout(): WindowLayout {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    width,
+    height,
+    fontScale: Math.min(fontScale, 2),
+    isWide: width >= TABLET_MIN_WIDTH,
+    isShort: height < SHORT_WINDOW_MAX_HEIGHT,
+    hasLargeText: fontScale >= LARGE_TEXT_MIN_SCALE,
+  };
+}

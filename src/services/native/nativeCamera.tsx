@@ -1,0 +1,88 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+} from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Camera as VisionCameraView,
+  getCameraDevice,
+  usePhotoOutput,
+  VisionCamera,
+  type CameraDevice,
+} from 'react-native-vision-camera';
+
+import type { Camera, CameraViewProps } from '../camera';
+import { convertToUri } from './filePaths';
+import DeviceOptics from './specs/NativeDeviceOptics';
+
+function DeviceView({
+  device,
+  ref,
+  isActive,
+  resizeMode,
+  onReady,
+  onError,
+}: CameraViewProps & { device: CameraDevice }): ReactElement {
+  // The default format on iOS is HEIC, which Skia does not decode.
+  const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
+
+  useImperativeHandle(ref, () => ({
+    async capture({ isFlashOn }) {
+      const focalLengthRatio = await DeviceOptics.getFocalLengthRatio(
+        device.id,
+      ).catch(() => 0);
+      const { filePath } = await photoOutput.capturePhotoToFile(
+        { flashMode: isFlashOn && device.hasFlash ? 'on' : 'off' },
+        {},
+      );
+      return {
+        uri: convertToUri(filePath),
+        focalLengthRatio: focalLengthRatio > 0 ? focalLengthRatio : null,
+      };
+    },
+  }));
+
+  return (
+    <VisionCameraView
+      device={device}
+      outputs={[photoOutput]}
+      isActive={isActive}
+      resizeMode={resizeMode}
+      // The default mirrors front-camera photos, which would swap the eyes.
+      mirrorMode="off"
+      orientationSource="interface"
+      onStarted={onReady}
+      onError={onError}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+/** Finds the device itself, because `useCameraDevice` gives undefined both while loading and for none. */
+function NativeCameraView(props: CameraViewProps): ReactElement | null {
+  const { position } = props;
+  const [device, setDevice] = useState<CameraDevice>();
+  const reportUnavailable = useEffectEvent(props.onUnavailable);
+  const reportError = useEffectEvent(props.onError);
+
+  useEffect(() => {
+    VisionCamera.createDeviceFactory().then(
+      factory => {
+        const foundDevice = getCameraDevice(factory, position, {
+          physicalDevices: ['wide-angle'],
+        });
+        return foundDevice ? setDevice(foundDevice) : reportUnavailable();
+      },
+      error => reportError(error),
+    );
+  }, [position]);
+
+  return device?.position === position ? (
+    <DeviceView {...props} device={device} />
+  ) : null;
+}
+
+export const nativeCamera: Camera = { View: NativeCameraView };

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { findTool, useTools } from '../../hooks/useTools';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup } from '../ui/RowGroup';
+import type { ToolLink } from './calculatorDefinition';
+
+export function ToolLinks({
+  links,
+}: {
+  links: readonly ToolLink[];
+}): ReactElement {
+  const navigation = useRootNavigation();
+  const tools = useTools();
+  return (
+    <RowGroup>
+      {links.map(({ toolId, description, params }) => {
+        const tool = findTool(tools, toolId);
+        return (
+          tool && (
+            <ListRow
+              key={description + toolId}
+              icon={tool.icon}
+              title={tool.title}
+              subtitle={description}
+              onPress={() => navigation.push('Tool', { toolId, params })}
+            />
+          )
+        );
+      })}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+
+import { ACUITY_LINES, formatSnellen } from '../../core/acuityNotation';
+import { formatDecimal } from '../../core/formatNumber';
+import { useDistanceUnit } from '../../hooks/usePreference';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useTools } from '../../hooks/useTools';
+import type { ToolDefinition } from '../../types/tool';
+import { ChipGroup } from '../ui/ChipGroup';
+import { FormField } from '../ui/FormField';
+import { Grid } from '../ui/Grid';
+import { listOptions } from '../ui/option';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { SelectField } from '../ui/SelectField';
+import { SwitchRow } from '../ui/SwitchRow';
+import type { ChartSettings } from './chartSettings';
+
+const LAYOUT_OPTIONS = listOptions<ChartSettings['layout']>({
+  single: 'Single',
+  line: 'Full line',
+});
+
+interface ChartSettingsFormProps {
+  tool: ToolDefinition;
+  settings: ChartSettings;
+  onChange: (changes: Partial<ChartSettings>) => void;
+}
+
+export function ChartSettingsForm({
+  tool,
+  settings,
+  onChange,
+}: ChartSettingsFormProps): ReactElement {
+  const navigation = useRootNavigation();
+  const unit = useDistanceUnit();
+  const chartOptions = useTools()
+    .filter(
+      ({ kind, category }) => kind === 'chart' && category === tool.category,
+    )
+    .map(({ id, title }) => ({ value: id, label: title }));
+  const lineOptions = ACUITY_LINES.map(({ logMar }) => ({
+    value: String(logMar),
+    label: `${formatDecimal(logMar, 1)} · ${formatSnellen(logMar, unit)}`,
+  }));
+
+  return (
+    <>
+      <FormField label="Chart type">
+        <ChipGroup
+          label="Chart type"
+          options={chartOptions}
+          value={tool.id}
+          onChange={toolId => navigation.replace('Tool', { toolId })}
+        />
+      </FormField>
+      <FormField label="Show">
+        <SegmentedControl
+          label="Show"
+          options={LAYOUT_OPTIONS}
+          value={settings.layout}
+          onChange={layout => onChange({ layout })}
+        />
+      </FormField>
+      <Grid columnCount={2}>
+        <SelectField
+          label="Largest line"
+          options={lineOptions.filter(
+            ({ value }) => Number(value) >= settings.smallestLogMar,
+          )}
+          value={String(settings.largestLogMar)}
+          onChange={value => onChange({ largestLogMar: Number(value) })}
+        />
+        <SelectField
+          label="Smallest line"
+          options={lineOptions.filter(
+            ({ value }) => Number(value) <= settings.largestLogMar,
+          )}
+          value={String(settings.smallestLogMar)}
+          onChange={value => onChange({ smallestLogMar: Number(value) })}
+        />
+      </Grid>
+      <SwitchRow
+        label="Crowding bars"
+        description="Half an optotype from each edge"
+        value={settings.hasCrowding}
+        onChange={hasCrowding => onChange({ hasCrowding })}
+      />
+    </>
+  );
+}

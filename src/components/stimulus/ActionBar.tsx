@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '../../theme';
+import type { IconSource } from '../../types/icon';
+import { Icon } from '../ui/Icon';
+import { useToneColors } from '../ui/ToneContext';
+import { Touchable } from '../ui/Touchable';
+import { Typography } from '../ui/Typography';
+
+export interface BarAction {
+  icon: IconSource;
+  /** One short word where possible: five actions share 288 dp. */
+  label: string;
+  onPress: () => void;
+  /** Set for a toggle. */
+  isActive?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ActionBar({
+  actions,
+}: {
+  actions: readonly BarAction[];
+}): ReactElement {
+  const tone = useToneColors();
+  return (
+    <View
+      style={[
+        styles.bar,
+        { borderColor: tone.border, backgroundColor: tone.surface },
+      ]}
+    >
+      {actions.map(({ icon, label, onPress, isActive, isDisabled }) => (
+        <Touchable
+          key={label}
+          aria-label={label}
+          aria-selected={isActive}
+          disabled={isDisabled}
+          onPress={() => onPress()}
+          style={[styles.action, isActive && { backgroundColor: tone.accent }]}
+        >
+          <Icon
+            source={icon}
+            size={20}
+            color={isActive ? tone.onAccent : tone.accent}
+          />
+          <Typography
+            variant="micro"
+            color={isActive ? 'onAccent' : 'secondary'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
+          >
+            {label}
+          </Typography>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    padding: spacing.xs,
+    borderRadius: radii.xl,
+    borderWidth: 1,
+  },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 44,
+    height: 50,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    borderRadius: radii.xl - spacing.xs,
+  },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+
+import { formatDistance } from '../../core/distance';
+import { useDisplayScale } from '../../hooks/useDisplayScale';
+import { useDistanceUnit } from '../../hooks/usePreference';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import type { TestDistance } from '../../hooks/useTestDistance';
+import { Pill } from '../ui/Pill';
+
+interface StimulusPillsProps {
+  /** Shown before the distance, when the header shows readings instead. */
+  title?: string;
+  distance: TestDistance;
+  onEditDistance: () => void;
+  onMeasureDistance?: () => void;
+}
+
+/** The testing distance, and whatever casts doubt on the drawn size. */
+export function StimulusPills({
+  title,
+  distance,
+  onEditDistance,
+  onMeasureDistance,
+}: StimulusPillsProps): ReactElement {
+  const navigation = useRootNavigation();
+  const { isCalibrated } = useDisplayScale();
+  const distanceText = formatDistance(distance.distanceMm, useDistanceUnit());
+  return (
+    <>
+      <Pill
+        label={title ? `${title} · ${distanceText}` : distanceText}
+        icon={distance.source === 'camera' ? 'camera' : undefined}
+        onPress={onEditDistance}
+      />
+      {!isCalibrated && (
+        <Pill
+          kind="warning"
+          icon="alert-circle"
+          label="Not calibrated"
+          onPress={() => navigation.navigate('Recalibrate')}
+        />
+      )}
+      {distance.hasMeasurementExpired && onMeasureDistance && (
+        <Pill
+          kind="warning"
+          icon="refresh"
+          label="Measure again"
+          onPress={onMeasureDistance}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import type { ToolDefinition } from '../../types/tool';
+
+export const CORNEA_TOOLS: readonly ToolDefinition[] = [];

@@ -1,0 +1,5 @@
+import { startPreviewServer } from '../../scripts/previewServer.mjs';
+
+export default async function startPreview() {
+  globalThis.stopPreviewServer = await startPreviewServer();
+}

@@ -21,10 +21,9 @@ async function seedChartSettings(
     );
   }
   if (lineLogMar) {
-    const { key, defaultValue } = createChartPreference(toolId);
     await preferences.write(
-      key,
-      JSON.stringify({ ...defaultValue, lineLogMar: Number(lineLogMar) }),
+      createChartPreference(toolId).key,
+      JSON.stringify({ lineLogMar: Number(lineLogMar) }),
     );
   }
 }

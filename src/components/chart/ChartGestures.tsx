@@ -2,17 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-const MIN_SWIPE_DP = 30;
+export const MIN_SWIPE_DP = 30;
 
 interface ChartGesturesProps {
-  /** +1 is the next smaller line: a swipe up or to the left. */
-  onStepLine: (step: 1 | -1) => void;
+  /** +1 is the next harder level: a swipe up or to the left. */
+  onStepLevel: (step: 1 | -1) => void;
   onRandomize: () => void;
   children: ReactNode;
 }
 
 export function ChartGestures({
-  onStepLine,
+  onStepLevel,
   onRandomize,
   children,
 }: ChartGesturesProps): ReactElement {
@@ -25,7 +25,7 @@ export function ChartGestures({
           ? translationX
           : translationY;
       if (isCompleted && Math.abs(translationDp) >= MIN_SWIPE_DP) {
-        onStepLine(translationDp < 0 ? 1 : -1);
+        onStepLevel(translationDp < 0 ? 1 : -1);
       }
     });
   const tap = Gesture.Tap()

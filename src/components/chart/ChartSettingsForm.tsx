@@ -3,10 +3,7 @@ import type { ReactElement } from 'react';
 import { ACUITY_LINES, formatSnellen } from '../../core/acuityNotation';
 import { formatDecimal } from '../../core/formatNumber';
 import { useDistanceUnit } from '../../hooks/usePreference';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { useTools } from '../../hooks/useTools';
 import type { ToolDefinition } from '../../types/tool';
-import { ChipGroup } from '../ui/ChipGroup';
 import { FormField } from '../ui/FormField';
 import { Grid } from '../ui/Grid';
 import { listOptions } from '../ui/option';
@@ -14,30 +11,29 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { SelectField } from '../ui/SelectField';
 import { SwitchRow } from '../ui/SwitchRow';
 import type { ChartSettings } from './chartSettings';
+import { ChartTypeField } from './ChartTypeField';
 
 const LAYOUT_OPTIONS = listOptions<ChartSettings['layout']>({
   single: 'Single',
   line: 'Full line',
+  multiLine: 'Multi-line',
 });
 
 interface ChartSettingsFormProps {
   tool: ToolDefinition;
   settings: ChartSettings;
   onChange: (changes: Partial<ChartSettings>) => void;
+  /** Off for running text. Defaults to true. */
+  allowsCrowding?: boolean;
 }
 
 export function ChartSettingsForm({
   tool,
   settings,
   onChange,
+  allowsCrowding = true,
 }: ChartSettingsFormProps): ReactElement {
-  const navigation = useRootNavigation();
   const unit = useDistanceUnit();
-  const chartOptions = useTools()
-    .filter(
-      ({ kind, category }) => kind === 'chart' && category === tool.category,
-    )
-    .map(({ id, title }) => ({ value: id, label: title }));
   const lineOptions = ACUITY_LINES.map(({ logMar }) => ({
     value: String(logMar),
     label: `${formatDecimal(logMar, 1)} · ${formatSnellen(logMar, unit)}`,
@@ -45,14 +41,7 @@ export function ChartSettingsForm({
 
   return (
     <>
-      <FormField label="Chart type">
-        <ChipGroup
-          label="Chart type"
-          options={chartOptions}
-          value={tool.id}
-          onChange={toolId => navigation.replace('Tool', { toolId })}
-        />
-      </FormField>
+      <ChartTypeField tool={tool} />
       <FormField label="Show">
         <SegmentedControl
           label="Show"
@@ -79,12 +68,14 @@ export function ChartSettingsForm({
           onChange={value => onChange({ smallestLogMar: Number(value) })}
         />
       </Grid>
-      <SwitchRow
-        label="Crowding bars"
-        description="Half an optotype from each edge"
-        value={settings.hasCrowding}
-        onChange={hasCrowding => onChange({ hasCrowding })}
-      />
+      {allowsCrowding && settings.layout !== 'multiLine' && (
+        <SwitchRow
+          label="Crowding bars"
+          description="Half an optotype from each edge"
+          value={settings.hasCrowding}
+          onChange={hasCrowding => onChange({ hasCrowding })}
+        />
+      )}
     </>
   );
 }

@@ -1,41 +1,39 @@
 import type { ReactElement } from 'react';
-import { Path } from 'react-native-svg';
+import { Path, type PathProps } from 'react-native-svg';
 
+import { CHART_COLORS } from '../../core/chart/chartColors';
 import type { LineDrawing } from '../../core/chart/lineLayout';
-import type { OptotypeSet } from '../../core/optotypes/optotype';
+import type { PathKind } from '../../core/optotypes/optotype';
 
-interface OptotypeLineProps {
-  drawing: LineDrawing;
-  pathKind: OptotypeSet['pathKind'];
-  color: string;
-}
+const { ink } = CHART_COLORS;
 
-/** Belongs in an Svg of whole dp without a viewBox: the paths already have their true size. */
+const PATH_PROPS: Record<PathKind, PathProps> = {
+  outline: { fill: ink, fillRule: 'evenodd' },
+  fontOutline: { fill: ink, fillRule: 'nonzero' },
+  centerLine: { fill: 'none', stroke: ink },
+  roundCenterLine: {
+    fill: 'none',
+    stroke: ink,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  },
+};
+
 export function OptotypeLine({
-  drawing,
-  pathKind,
-  color,
-}: OptotypeLineProps): ReactElement {
+  drawing: { pathKind, optotypePath, crowdingPath, strokeDp },
+}: {
+  drawing: Omit<LineDrawing, 'center' | 'size'>;
+}): ReactElement {
   return (
     <>
-      {pathKind === 'outline' ? (
-        <Path
-          testID="optotypes"
-          d={drawing.optotypePath}
-          fill={color}
-          fillRule="evenodd"
-        />
-      ) : (
-        <Path
-          testID="optotypes"
-          d={drawing.optotypePath}
-          fill="none"
-          stroke={color}
-          strokeWidth={drawing.strokeDp}
-        />
-      )}
-      {drawing.crowdingPath !== '' && (
-        <Path testID="crowding-bars" d={drawing.crowdingPath} fill={color} />
+      <Path
+        testID="optotypes"
+        d={optotypePath}
+        strokeWidth={strokeDp}
+        {...PATH_PROPS[pathKind]}
+      />
+      {crowdingPath !== '' && (
+        <Path testID="crowding-bars" d={crowdingPath} fill={ink} />
       )}
     </>
   );

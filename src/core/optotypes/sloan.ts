@@ -1,4 +1,4 @@
-import { LETTER_GRID_SIZE, type OptotypeSet } from './optotype';
+import { LETTER_GRID_SIZE, listOptotypes, type OptotypeSet } from './optotype';
 
 /** Each letter is one merged outline, so that anti-aliasing leaves no seams. */
 export const SLOAN_PATHS = {
@@ -15,10 +15,7 @@ export const SLOAN_PATHS = {
 } as const;
 
 export const SLOAN_LETTERS: OptotypeSet = {
-  optotypes: Object.entries(SLOAN_PATHS).map(([name, path]) => ({
-    name,
-    path,
-  })),
+  optotypes: listOptotypes(SLOAN_PATHS),
   gridSize: LETTER_GRID_SIZE,
   pathKind: 'outline',
 };

@@ -1,0 +1,23 @@
+/** Ten everyday words each, with no punctuation. There are more sentences than chart lines. */
+export const READING_SENTENCES: readonly string[] = [
+  'We took the early train to the coast last week',
+  'My sister keeps her red boots by the back door',
+  'The baker put six warm rolls in a paper bag',
+  'A small brown dog ran after us down the lane',
+  'She hung the wet coats up to dry all night',
+  'Our old cat likes to sleep on the top stair',
+  'He left his keys on the table in the hall',
+  'The rain had gone by the time we got home',
+  'They grow beans and peas at the end of spring',
+  'We can see the river from the top of town',
+  'My uncle made us a pot of soup for lunch',
+  'The boys flew their new kite over the long beach',
+  'She wrote a note and put it under the clock',
+  'A cold wind blew the dry leaves along the road',
+  'He rides his bike to work when it is fine',
+  'Our bus was late so we had to walk back',
+  'The girls found a blue shell in the wet sand',
+  'We lit the fire and sat down with a book',
+  'Two ducks swam past the boat and under the bridge',
+  'My friend will bring a cake to share on Sunday',
+];

@@ -2,8 +2,10 @@ import { createRoot } from 'react-dom/client';
 import { TextInput } from 'react-native';
 
 import { App } from '../src/App';
+import { TOOLS } from '../src/features/registry';
 import { applyQuery } from './applyQuery';
 import { previewDevice } from './previewDevice';
+import { SCENARIOS } from './scenarios';
 import { createPreviewServices } from './standIns/createPreviewServices';
 import { openPreviewStorage } from './standIns/previewStorage';
 import { Workbench } from './Workbench';
@@ -21,7 +23,14 @@ const isDesktopWindow = matchMedia(
 if (isDesktopWindow && window === window.top) {
   root.render(<Workbench />);
 } else {
-  window.previewDevice = previewDevice;
+  // Read by the panel, the browser tests and the screenshot script.
+  Object.assign(window, {
+    previewDevice,
+    previewCatalog: {
+      scenarioNames: Object.keys(SCENARIOS),
+      toolIds: TOOLS.map(tool => tool.id),
+    },
+  });
   const query = new URLSearchParams(location.search);
   // A named state starts from nothing and leaves the stored preview data alone.
   const isTemporary = query.has('tool') || query.has('scenario');

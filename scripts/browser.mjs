@@ -1,6 +1,8 @@
 import { chromium } from 'playwright-core';
 import which from 'which';
 
+import { createToolQuery } from './samples.js';
+
 /** Sizes in dp, with the safe-area insets of a typical device of that size. */
 export const DEVICES = {
   small: { width: 320, height: 568, pixelRatio: 2, insets: { top: 20 } },
@@ -83,4 +85,17 @@ export async function waitUntilSettled(page) {
       await document.fonts.ready;
     }
   });
+}
+
+/** Every scenario and every tool, as { name, query }. */
+export async function listPreviewQueries(browser) {
+  const { page } = await openPreview(browser, 'scenario=first-run');
+  const { scenarioNames, toolIds } = await page.evaluate(
+    () => window.previewCatalog,
+  );
+  await page.close();
+  return [
+    ...scenarioNames.map(name => ({ name, query: `scenario=${name}` })),
+    ...toolIds.map(name => ({ name, query: createToolQuery(name) })),
+  ];
 }

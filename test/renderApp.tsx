@@ -21,6 +21,17 @@ export async function flushPromises() {
   });
 }
 
+/** The tab navigator updates its state after a 16 ms animation and a further 32 ms delay. */
+export async function waitForTabTransition() {
+  await act(async () => {
+    for (const delayMs of [20, 35]) {
+      await new Promise(resolve =>
+        jest.requireActual('timers').setTimeout(resolve, delayMs),
+      );
+    }
+  });
+}
+
 /** Starts the app on whatever `services` has stored, as a launch does. */
 export async function launchApp(
   services = createFakeServices(),
@@ -34,6 +45,7 @@ export async function launchApp(
     />,
   );
   await flushPromises();
+  await waitForTabTransition();
   return services;
 }
 
@@ -93,6 +105,11 @@ export async function press(name, role = 'button', container = screen) {
   await flushPromises();
 }
 
+export async function openTab(name) {
+  await press(name, 'tab');
+  await waitForTabTransition();
+}
+
 export async function choose(name, container = screen) {
   await press(name, 'radio', container);
 }
@@ -110,7 +127,9 @@ export function withinField(fieldName) {
 /** Picks a value in a SelectField, through the iOS picker. */
 export async function pickOption(label, value) {
   await press(label, 'combobox');
-  fireEvent(screen.getByTestId('ios_picker'), 'valueChange', value);
+  const picker = screen.getByTestId('ios_picker');
+  const index = picker.props.items.findIndex(item => item.value === value);
+  fireEvent(picker, 'valueChange', value, index);
   fireEvent.press(screen.getByTestId('done_button'));
   await flushPromises();
 }

@@ -16,7 +16,7 @@ export interface TestDistance {
   setDistanceMm: (distanceMm: number) => void;
 }
 
-function useHasExpired(expiresAtMs: number | null): boolean {
+export function useHasExpired(expiresAtMs: number | null): boolean {
   const [elapsedDeadlineMs, setElapsedDeadlineMs] = useState<number | null>(
     null,
   );

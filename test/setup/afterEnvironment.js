@@ -7,6 +7,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The test renderer has no native handles, and the sheet warns when it finds none.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
+
 const appStateListeners = new Set();
 
 // The preset's AppState never emits. Tests drive this one through setAppState.
@@ -15,6 +20,7 @@ Object.assign(AppState, {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   },
+  countListeners: () => appStateListeners.size,
   emitChange(status) {
     AppState.currentState = status;
     [...appStateListeners].forEach(listener => listener(status));

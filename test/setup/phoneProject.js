@@ -16,6 +16,8 @@ const ES_MODULE_PACKAGES = [
 /** Jest settings that run code as the phone does, shared by the tests and the benchmarks. */
 module.exports = {
   preset: '@react-native/jest-preset',
+  // React's act and the test utilities flush through these, and would wait for ever on fake ones.
+  fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   resolver: '<rootDir>/test/setup/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/afterEnvironment.js'],

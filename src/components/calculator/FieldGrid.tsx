@@ -46,6 +46,7 @@ export function FieldGrid({
             {field.renderInput({
               text: texts[name] ?? '',
               onChangeText: text => onChangeTexts({ [name]: text }),
+              texts,
               isFocused: focus.focusedName === name,
               keyboardProps: focus.getKeyboardProps(name),
             })}

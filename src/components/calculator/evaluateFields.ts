@@ -30,7 +30,7 @@ export function evaluateFields<FieldSet extends Fields>(
     const label = sectionTitle
       ? `${sectionTitle} · ${field.label}`
       : field.label;
-    const state = field.parse(texts[name] ?? '');
+    const state = field.parse(texts[name] ?? '', texts);
     if (state.status === 'empty') {
       missingLabels.push(label);
     } else if (state.status === 'invalid') {

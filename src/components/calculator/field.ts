@@ -10,6 +10,8 @@ export interface FieldInputProps {
   text: string;
   onChangeText: (text: string) => void;
   isFocused: boolean;
+  /** Every field's text, for an input whose pictures follow another answer. */
+  texts: FieldTexts;
   /** For a typed field to spread on its input, so that "Next" can reach it. */
   keyboardProps: {
     ref: Ref<TextInput>;
@@ -31,7 +33,8 @@ export interface Field<Value> {
   /** Keeps the last valid text under this preference key. For instrument settings only. */
   preferenceKey?: string;
   isVisible?: (texts: FieldTexts) => boolean;
-  parse: (text: string) => InputState<Value>;
+  /** `texts` is for a field whose range depends on another answer. */
+  parse: (text: string, texts?: FieldTexts) => InputState<Value>;
   renderInput: (props: FieldInputProps) => ReactNode;
 }
 
@@ -54,8 +57,8 @@ export function makeOptional<Value>(
 ): Field<Value | undefined> {
   return {
     ...field,
-    parse(text) {
-      const state = field.parse(text);
+    parse(text, texts) {
+      const state = field.parse(text, texts);
       return state.status === 'empty'
         ? { status: 'valid', value: undefined, displayText: null }
         : state;

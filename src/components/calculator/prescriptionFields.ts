@@ -15,8 +15,8 @@ export const CYLINDER_FIELD = makeOptional(
   createNumberField({
     label: 'Cylinder',
     unit: 'D',
-    min: -10,
-    max: 10,
+    min: -12,
+    max: 12,
     placeholder: 'None',
   }),
 );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 
@@ -25,6 +25,9 @@ export function SelectField<Value extends string>({
   hint,
   error,
 }: SelectFieldProps<Value>): ReactElement {
+  // Fixed at mount: removing the placeholder would shift the open iOS wheel by one row.
+  const [hasPlaceholder] = useState(value === null);
+
   // The picker also reports its placeholder, and values set through props.
   function handleValueChange(pickedValue: unknown): void {
     const option = options.find(candidate => candidate.value === pickedValue);
@@ -39,7 +42,7 @@ export function SelectField<Value extends string>({
         items={[...options]}
         value={value ?? ''}
         onValueChange={handleValueChange}
-        placeholder={value === null ? { label: 'Choose…', value: '' } : {}}
+        placeholder={hasPlaceholder ? { label: 'Choose…', value: '' } : {}}
         useNativeAndroidPickerStyle={false}
         fixAndroidTouchableBug
         Icon={ChevronIcon}

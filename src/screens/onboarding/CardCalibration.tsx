@@ -94,6 +94,7 @@ export function CardCalibration({
             dpPerMm={convertMmToDp(1, { ...scale, pxPerMm })}
             isUpright={isUpright}
             showsRuler={showsRuler}
+            showsArrows={!showsRuler && !overlaysCard}
           />
         </View>
       )}
@@ -176,12 +177,12 @@ const styles = StyleSheet.create({
     maxWidth: maxWidths.form,
     paddingHorizontal: spacing.md,
   },
-  controls: { gap: spacing.xs, paddingBottom: spacing.sm },
+  controls: { gap: 6, paddingBottom: spacing.sm },
   scaleRow: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginBottom: -spacing.xs,
+    marginBottom: -spacing.sm,
   },
   // Inset, so that the ends of the card stay visible around the controls.
   overlaidHeading: { marginTop: spacing.xl, paddingHorizontal: spacing.xl },

@@ -15,6 +15,8 @@ interface CardOutlineProps {
   /** The long edge runs down the screen, or else across it. */
   isUpright: boolean;
   showsRuler: boolean;
+  /** Off where the heading and controls lie over the card. */
+  showsArrows: boolean;
 }
 
 /** Ticks along the x axis from 0 to `RULER_LENGTH_MM`. */
@@ -47,6 +49,7 @@ export function CardOutline({
   dpPerMm,
   isUpright,
   showsRuler,
+  showsArrows,
 }: CardOutlineProps): ReactElement {
   const length = CARD_SIZE_MM.longEdge * dpPerMm - OUTLINE_WIDTH;
   const breadth = CARD_SIZE_MM.shortEdge * dpPerMm - OUTLINE_WIDTH;
@@ -66,7 +69,7 @@ export function CardOutline({
             stroke={colors.accent}
             strokeWidth={OUTLINE_WIDTH}
           />
-          {showsRuler ? (
+          {showsRuler && (
             <G
               testID="ruler"
               transform={`translate(${(-RULER_LENGTH_MM * dpPerMm) / 2} ${-breadth / 2 + 24})`}
@@ -87,7 +90,8 @@ export function CardOutline({
                 </DiagramText>
               ))}
             </G>
-          ) : (
+          )}
+          {showsArrows && (
             <Path
               d={createArrowsPath(length / 2)}
               fill="none"

@@ -6,6 +6,7 @@ import {
   useSyncExternalStore,
   type ReactElement,
 } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type {
   Camera,
@@ -16,7 +17,7 @@ import type {
 } from '../../src/services/camera';
 import type { DetectedFace } from '../../src/types/photo';
 import { previewDevice } from '../previewDevice';
-import { drawScene, FOCAL_LENGTH_RATIO, SCENE_SIZE } from './drawScene';
+import { drawScene, FOCAL_LENGTH_RATIO, SCENE_SIZES } from './drawScene';
 
 const facesByUri = new Map<string, DetectedFace[]>();
 
@@ -24,6 +25,8 @@ function PreviewCameraView({
   ref,
   isActive,
   resizeMode,
+  zoomFactor = 1,
+  position,
   onReady,
   onUnavailable,
 }: CameraViewProps): ReactElement {
@@ -32,28 +35,33 @@ function PreviewCameraView({
     previewDevice.subscribe,
     previewDevice.getState,
   );
+  // A photo follows the interface's orientation.
+  const { width, height } = useWindowDimensions();
+  const size = width > height ? SCENE_SIZES.landscape : SCENE_SIZES.portrait;
   const reportStatus = useEffectEvent((hasCamera: boolean) =>
     hasCamera ? onReady() : onUnavailable(),
   );
 
-  useEffect(() => reportStatus(state.hasCamera), [state.hasCamera]);
+  useEffect(() => reportStatus(state.hasCamera), [state.hasCamera, position]);
   useEffect(() => {
     if (canvasRef.current && isActive) {
-      drawScene(canvasRef.current, state);
+      drawScene(canvasRef.current, state, zoomFactor);
     }
-  }, [state, isActive]);
+  }, [state, isActive, zoomFactor, size]);
 
   useImperativeHandle(ref, () => ({
     async capture() {
       if (state.failsCapture || !canvasRef.current) {
         throw new Error('capture rejected because failsCapture is true');
       }
-      const faces = drawScene(canvasRef.current, state);
+      const faces = drawScene(canvasRef.current, state, zoomFactor);
       const uri = canvasRef.current.toDataURL('image/jpeg', 0.92);
       facesByUri.set(uri, faces);
       return {
         uri,
-        focalLengthRatio: state.reportsFocalLength ? FOCAL_LENGTH_RATIO : null,
+        focalLengthRatio: state.reportsFocalLength
+          ? FOCAL_LENGTH_RATIO * zoomFactor
+          : null,
       };
     },
   }));
@@ -64,7 +72,7 @@ function PreviewCameraView({
     height: '100%',
     objectFit: resizeMode,
   } as const;
-  return <canvas ref={canvasRef} {...SCENE_SIZE} style={style} />;
+  return <canvas ref={canvasRef} {...size} style={style} />;
 }
 
 export const previewCamera: Camera = { View: PreviewCameraView };

@@ -30,6 +30,8 @@ export interface CameraViewProps {
   isActive: boolean;
   /** `contain` shows the whole 4:3 photo, so that a guide matches it. */
   resizeMode: 'cover' | 'contain';
+  /** Magnifies the preview and the photo, within the device's range. Defaults to 1. */
+  zoomFactor?: number;
   onReady: () => void;
   /** The device has no camera at `position`. */
   onUnavailable: () => void;

@@ -49,6 +49,7 @@ function createFakeCameraServices(device) {
       ref,
       position,
       isActive,
+      zoomFactor,
       onReady,
       onUnavailable,
     }) {
@@ -65,7 +66,7 @@ function createFakeCameraServices(device) {
           device.isCameraActive = false;
         };
       }, [isActive]);
-      return <View testID={`camera-${position}`} />;
+      return <View testID={`camera-${position}`} zoomFactor={zoomFactor} />;
     },
   };
 

@@ -25,7 +25,10 @@ export interface CameraSession {
 }
 
 /** Call it in the component that renders `CameraFrame`. The camera runs only in the foreground. */
-export function useCamera(position: CameraPosition): CameraSession {
+export function useCamera(
+  position: CameraPosition,
+  { zoomFactor }: Pick<CameraViewProps, 'zoomFactor'> = {},
+): CameraSession {
   const { imageProcessor, files } = useServices();
   const permission = useCameraPermission();
   const isForeground = useIsForeground();
@@ -62,7 +65,7 @@ export function useCamera(position: CameraPosition): CameraSession {
 
   return {
     problem,
-    isReady: status === 'ready' && problem === null,
+    isReady: status === 'ready' && problem === null && isForeground,
     capturePhoto,
     retry: () => setReport(null),
     viewProps:
@@ -70,6 +73,7 @@ export function useCamera(position: CameraPosition): CameraSession {
         ? {
             ref: handleRef,
             position,
+            zoomFactor,
             isActive: isForeground,
             onReady: () => setReport({ position, status: 'ready' }),
             onUnavailable: () => setReport({ position, status: 'unavailable' }),

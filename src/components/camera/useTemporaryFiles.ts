@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { useServices } from '../../services/ServicesContext';
 
 export interface TemporaryFiles {
-  /** Deletes `uri` when the component unmounts. */
+  /** Deletes `uri` when the component unmounts, or now if it already has. */
   track: (uri: string) => void;
   /** Deletes `uri` now. */
   discard: (uri: string) => void;
@@ -14,17 +14,25 @@ export function useTemporaryFiles(): TemporaryFiles {
   const { files } = useServices();
   const temporaryFiles = useMemo(() => {
     const uris = new Set<string>();
+    let isUnmounted = false;
     function discard(uri: string): void {
       uris.delete(uri);
       // A file that cannot be deleted now is deleted at the next launch.
       Promise.allSettled([files.deleteTemporaryFile(uri)]);
     }
     return {
-      track: (uri: string) => uris.add(uri),
+      // A capture that was pending when the user left resolves after the unmount.
+      track: (uri: string) => (isUnmounted ? discard(uri) : uris.add(uri)),
       discard,
-      discardAll: () => uris.forEach(discard),
+      handleMount() {
+        isUnmounted = false;
+        return () => {
+          isUnmounted = true;
+          uris.forEach(discard);
+        };
+      },
     };
   }, [files]);
-  useEffect(() => temporaryFiles.discardAll, [temporaryFiles]);
+  useEffect(() => temporaryFiles.handleMount(), [temporaryFiles]);
   return temporaryFiles;
 }

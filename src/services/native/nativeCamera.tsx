@@ -14,6 +14,7 @@ import {
   type CameraDevice,
 } from 'react-native-vision-camera';
 
+import { clamp } from '../../core/math';
 import type { Camera, CameraViewProps } from '../camera';
 import { convertToUri } from './filePaths';
 import DeviceOptics from './specs/NativeDeviceOptics';
@@ -23,11 +24,14 @@ function DeviceView({
   ref,
   isActive,
   resizeMode,
+  zoomFactor = 1,
   onReady,
   onError,
 }: CameraViewProps & { device: CameraDevice }): ReactElement {
   // The default format on iOS is HEIC, which Skia does not decode.
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
+  const zoom = clamp(zoomFactor, device.minZoom, device.maxZoom);
+  const [isStarted, setIsStarted] = useState(false);
 
   useImperativeHandle(ref, () => ({
     async capture({ isFlashOn }) {
@@ -40,7 +44,7 @@ function DeviceView({
       );
       return {
         uri: convertToUri(filePath),
-        focalLengthRatio: focalLengthRatio > 0 ? focalLengthRatio : null,
+        focalLengthRatio: focalLengthRatio > 0 ? focalLengthRatio * zoom : null,
       };
     },
   }));
@@ -54,7 +58,13 @@ function DeviceView({
       // The default mirrors front-camera photos, which would swap the eyes.
       mirrorMode="off"
       orientationSource="interface"
-      onStarted={onReady}
+      // Android rejects a zoom that is set while the camera is not running.
+      zoom={isStarted ? zoom : undefined}
+      onStarted={() => {
+        setIsStarted(true);
+        onReady();
+      }}
+      onStopped={() => setIsStarted(false)}
       onError={onError}
       style={StyleSheet.absoluteFill}
     />

@@ -1,11 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isEnabled`, Android's back button calls `onBack` and the screen stays. */
+/** While `isEnabled` on the top screen, Android's back button calls `onBack` and the screen stays. */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
+  const isActive = useIsFocused() && isEnabled;
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
+    if (!isActive || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener(
@@ -16,5 +18,5 @@ export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
       },
     );
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isActive]);
 }

@@ -7,6 +7,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import type { Size } from '../../core/math';
+import { useBackAction } from '../../hooks/useBackAction';
 import { useKeepAwake, useMaxBrightness } from '../../hooks/useDisplayHolds';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -69,6 +70,7 @@ export function StimulusFrame(props: StimulusFrameProps): ReactElement {
     onFieldSizeChange,
   } = props;
   const navigation = useRootNavigation();
+  const goBack = useBackAction(props.onBack);
   const { isShort } = useWindowLayout();
   const [fieldSize, handleFieldLayout] = useLayoutSize();
   const [openSheet, setOpenSheet] = useState<'settings' | 'method' | null>(
@@ -120,7 +122,7 @@ export function StimulusFrame(props: StimulusFrameProps): ReactElement {
         <StimulusHeader
           title={tool.title}
           readings={readings}
-          onBack={props.onBack}
+          onBack={goBack}
           onOpenSettings={openSettings}
           pills={
             <>

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { BAR_FONT_SCALE_LIMIT, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import type { LabeledValue } from '../../types/result';
@@ -13,7 +12,7 @@ interface StimulusHeaderProps {
   title: string;
   readings: readonly LabeledValue[];
   pills: ReactNode;
-  onBack?: () => void;
+  onBack: () => void;
   onOpenSettings: () => void;
 }
 
@@ -64,7 +63,6 @@ export function StimulusHeader({
   onBack,
   onOpenSettings,
 }: StimulusHeaderProps): ReactElement {
-  const navigation = useRootNavigation();
   const { isWide } = useWindowLayout();
   const pillRow = (
     <ScrollView
@@ -79,11 +77,7 @@ export function StimulusHeader({
   return (
     <View>
       <View style={styles.bar}>
-        <RoundButton
-          icon="chevron-back"
-          label="Back"
-          onPress={onBack ?? navigation.goBack}
-        />
+        <RoundButton icon="chevron-back" label="Back" onPress={onBack} />
         <View style={styles.center}>
           {readings.length > 0 ? (
             <Readout readings={readings} />

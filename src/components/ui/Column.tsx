@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -8,6 +8,8 @@ import {
 } from 'react-native';
 
 import { maxWidths, spacing } from '../../theme';
+import { useToneColors } from './ToneContext';
+import { useRevealFocusedInput } from './useRevealFocusedInput';
 
 interface ColumnProps {
   children: ReactNode;
@@ -20,9 +22,13 @@ export function Column({
   children,
   width = 'text',
   style,
-}: ColumnProps): ReactElement {
+  ref,
+}: ColumnProps & { ref?: Ref<View> }): ReactElement {
   return (
-    <View style={[styles.column, { maxWidth: maxWidths[width] }, style]}>
+    <View
+      ref={ref}
+      style={[styles.column, { maxWidth: maxWidths[width] }, style]}
+    >
       {children}
     </View>
   );
@@ -32,12 +38,19 @@ export function ScrollColumn({
   style,
   ...columnProps
 }: ColumnProps): ReactElement {
+  const { scrollProps, contentRef } = useRevealFocusedInput();
   return (
     <ScrollView
+      {...scrollProps}
+      scrollEventThrottle={50}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.scrollContent}
     >
-      <Column {...columnProps} style={[styles.scrollContent, style]} />
+      <Column
+        {...columnProps}
+        ref={contentRef}
+        style={[styles.scrollContent, style]}
+      />
     </ScrollView>
   );
 }
@@ -48,10 +61,13 @@ export function FooterColumn({
   width = 'form',
   children,
 }: ColumnProps): ReactElement {
+  const { border } = useToneColors();
   return (
-    <Column width={width} style={[styles.footer, style]}>
-      {children}
-    </Column>
+    <View style={[styles.footerRule, { borderTopColor: border }]}>
+      <Column width={width} style={[styles.footer, style]}>
+        {children}
+      </Column>
+    </View>
   );
 }
 
@@ -63,5 +79,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   scrollContent: { flexGrow: 1 },
+  footerRule: { borderTopWidth: 1 },
   footer: { gap: spacing.sm, paddingVertical: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useBackAction } from '../../hooks/useBackAction';
 import {
   BAR_FONT_SCALE_LIMIT,
   colors,
@@ -25,15 +25,11 @@ export function ScreenHeader({
   action,
   onBack,
 }: ScreenHeaderProps): ReactElement {
-  const navigation = useRootNavigation();
+  const goBack = useBackAction(onBack);
   const hasRule = useContext(ToneContext) === 'light';
   return (
     <View style={[styles.header, hasRule && styles.rule]}>
-      <RoundButton
-        icon="chevron-back"
-        label="Back"
-        onPress={onBack ?? navigation.goBack}
-      />
+      <RoundButton icon="chevron-back" label="Back" onPress={goBack} />
       <Typography
         variant="heading"
         role="heading"

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { FooterColumn } from '../../components/ui/Column';
+import { Column } from '../../components/ui/Column';
 import { StepProgress } from '../../components/ui/StepProgress';
+import { spacing } from '../../theme';
 
 export function OnboardingProgress({
   stepIndex,
@@ -9,8 +11,12 @@ export function OnboardingProgress({
   stepIndex: number;
 }): ReactElement {
   return (
-    <FooterColumn>
+    <Column width="form" style={styles.column}>
       <StepProgress stepIndex={stepIndex} stepCount={3} />
-    </FooterColumn>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  column: { paddingVertical: spacing.sm },
+});

@@ -1,9 +1,12 @@
-import { Skia } from '@shopify/react-native-skia';
 import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 
 import { fonts } from '../../theme';
-import { createSkiaImageProcessor } from './createSkiaImageProcessor';
+import type { ImageProcessor } from '../camera';
+import {
+  createSkiaImageProcessor,
+  type ImageIo,
+} from './createSkiaImageProcessor';
 import {
   convertToPath,
   convertToUri,
@@ -12,7 +15,7 @@ import {
 
 const FONT_FILE_NAME = `${fonts.semiBold}.ttf`;
 
-export const nativeImageProcessor = createSkiaImageProcessor(Skia, {
+const FILE_IO: ImageIo = {
   readImage: uri => RNFS.readFile(convertToPath(uri), 'base64'),
   async writeImage(jpegBase64) {
     const path = await createWorkingImagePath();
@@ -23,4 +26,18 @@ export const nativeImageProcessor = createSkiaImageProcessor(Skia, {
     Platform.OS === 'ios'
       ? RNFS.readFile(`${RNFS.MainBundlePath}/${FONT_FILE_NAME}`, 'base64')
       : RNFS.readFileAssets(`fonts/${FONT_FILE_NAME}`, 'base64'),
-});
+};
+
+/** Skia is large and installs its native bindings on import, so start-up does not load it. */
+async function loadProcessor(): Promise<ImageProcessor> {
+  const { Skia } = await import('@shopify/react-native-skia');
+  return createSkiaImageProcessor(Skia, FILE_IO);
+}
+
+export const nativeImageProcessor: ImageProcessor = {
+  encodeUpright: async uri => (await loadProcessor()).encodeUpright(uri),
+  crop: async (photo, rect, maxWidthPx) =>
+    (await loadProcessor()).crop(photo, rect, maxWidthPx),
+  drawComposite: async composite =>
+    (await loadProcessor()).drawComposite(composite),
+};

@@ -133,6 +133,7 @@ export function StimulusFrame(props: StimulusFrameProps): ReactElement {
                       ? (tool.shortTitle ?? tool.title)
                       : undefined
                   }
+                  hasOtherPills={Boolean(props.pills)}
                   distance={distance}
                   onEditDistance={openSettings}
                   onMeasureDistance={

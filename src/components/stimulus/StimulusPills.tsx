@@ -10,6 +10,8 @@ import { Pill } from '../ui/Pill';
 interface StimulusPillsProps {
   /** Shown before the distance, when the header shows readings instead. */
   title?: string;
+  /** The tool adds pills of its own. */
+  hasOtherPills: boolean;
   distance: TestDistance;
   onEditDistance: () => void;
   onMeasureDistance?: () => void;
@@ -18,6 +20,7 @@ interface StimulusPillsProps {
 /** The testing distance, and whatever casts doubt on the drawn size. */
 export function StimulusPills({
   title,
+  hasOtherPills,
   distance,
   onEditDistance,
   onMeasureDistance,
@@ -25,10 +28,17 @@ export function StimulusPills({
   const navigation = useRootNavigation();
   const { isCalibrated } = useDisplayScale();
   const distanceText = formatDistance(distance.distanceMm, useDistanceUnit());
+  // With two more pills, the title would push a warning off a phone's screen.
+  const hasRoomForTitle =
+    [hasOtherPills, !isCalibrated, distance.hasMeasurementExpired].filter(
+      Boolean,
+    ).length < 2;
   return (
     <>
       <Pill
-        label={title ? `${title} · ${distanceText}` : distanceText}
+        label={
+          title && hasRoomForTitle ? `${title} · ${distanceText}` : distanceText
+        }
         icon={distance.source === 'camera' ? 'camera' : undefined}
         onPress={onEditDistance}
       />

@@ -94,73 +94,81 @@ export function CardCalibration({
             dpPerMm={convertMmToDp(1, { ...scale, pxPerMm })}
             isUpright={isUpright}
             showsRuler={showsRuler}
-            showsArrows={!showsRuler && !overlaysCard}
+            isOverlaid={overlaysCard}
           />
         </View>
       )}
-      <View style={[styles.panel, overlaysCard && styles.overlaidHeading]}>
-        <Typography
-          variant={overlaysCard ? 'subtitle' : 'title'}
-          role="heading"
-          align={overlaysCard ? 'center' : undefined}
-          maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
-        >
-          Match a bank card
-        </Typography>
-        <Typography
-          color="secondary"
-          align={overlaysCard ? 'center' : undefined}
-          maxFontSizeMultiplier={1.15}
-        >
-          Lay it on the screen and resize the outline.
-        </Typography>
-      </View>
-      <View
-        style={[
-          styles.panel,
-          styles.controls,
-          overlaysCard && styles.overlaidControls,
-        ]}
-      >
-        {save.hasFailed && <SaveFailureBanner />}
-        <View style={styles.scaleRow}>
-          <Typography
-            variant="caption"
-            color="secondary"
-            maxFontSizeMultiplier={1.15}
-          >
-            {formatDecimal(pxPerMm, 2)} pixels per mm
-          </Typography>
-          <Button
-            variant="text"
-            label={showsRuler ? 'Hide ruler' : 'Show ruler'}
-            onPress={() => setShowsRuler(!showsRuler)}
-          />
+      {overlaysCard && showsRuler ? (
+        <View style={styles.rulerControls}>
+          <Button label="Hide ruler" onPress={() => setShowsRuler(false)} />
         </View>
-        <Slider
-          label="card size"
-          value={Math.round(pxPerMm * CARD_SIZE_MM.longEdge)}
-          min={Math.ceil(pxPerMmRange.min * CARD_SIZE_MM.longEdge)}
-          max={Math.floor(pxPerMmRange.max * CARD_SIZE_MM.longEdge)}
-          step={1}
-          hasStepButtons
-          onChange={cardLengthPx =>
-            setPxPerMm(cardLengthPx / CARD_SIZE_MM.longEdge)
-          }
-        />
-        <ButtonRow
-          primary={{
-            label: 'It matches',
-            onPress: () => save.run('card'),
-            isBusy: save.isPending,
-          }}
-          secondary={
-            onClose
-              ? { label: 'Cancel', onPress: onClose }
-              : { label: 'Skip', onPress: () => save.run('system') }
-          }
-        />
-      </View>
+      ) : (
+        <>
+          <View style={[styles.panel, overlaysCard && styles.overlaidHeading]}>
+            <Typography
+              variant={overlaysCard ? 'subtitle' : 'title'}
+              role="heading"
+              align={overlaysCard ? 'center' : undefined}
+              maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
+            >
+              Match a bank card
+            </Typography>
+            <Typography
+              color="secondary"
+              align={overlaysCard ? 'center' : undefined}
+              maxFontSizeMultiplier={1.15}
+            >
+              Lay it on the screen and resize the outline.
+            </Typography>
+          </View>
+          <View
+            style={[
+              styles.panel,
+              styles.controls,
+              overlaysCard && styles.overlaidControls,
+            ]}
+          >
+            {save.hasFailed && <SaveFailureBanner />}
+            <View style={styles.scaleRow}>
+              <Typography
+                variant="caption"
+                color="secondary"
+                maxFontSizeMultiplier={1.15}
+              >
+                {formatDecimal(pxPerMm, 2)} pixels per mm
+              </Typography>
+              <Button
+                variant="text"
+                label={showsRuler ? 'Hide ruler' : 'Show ruler'}
+                onPress={() => setShowsRuler(!showsRuler)}
+              />
+            </View>
+            <Slider
+              label="card size"
+              value={Math.round(pxPerMm * CARD_SIZE_MM.longEdge)}
+              min={Math.ceil(pxPerMmRange.min * CARD_SIZE_MM.longEdge)}
+              max={Math.floor(pxPerMmRange.max * CARD_SIZE_MM.longEdge)}
+              step={1}
+              hasStepButtons
+              onChange={cardLengthPx =>
+                setPxPerMm(cardLengthPx / CARD_SIZE_MM.longEdge)
+              }
+            />
+            <ButtonRow
+              primary={{
+                label: 'It matches',
+                onPress: () => save.run('card'),
+                isBusy: save.isPending,
+              }}
+              secondary={
+                onClose
+                  ? { label: 'Cancel', onPress: onClose }
+                  : { label: 'Skip', onPress: () => save.run('system') }
+              }
+            />
+          </View>
+        </>
+      )}
     </View>
   );
 }
@@ -183,6 +191,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     marginBottom: -spacing.sm,
+  },
+  // On a small screen the other controls would cover the ruler.
+  rulerControls: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.xxl,
   },
   // Inset, so that the ends of the card stay visible around the controls.
   overlaidHeading: { marginTop: spacing.xl, paddingHorizontal: spacing.xl },

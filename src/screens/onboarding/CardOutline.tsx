@@ -15,8 +15,8 @@ interface CardOutlineProps {
   /** The long edge runs down the screen, or else across it. */
   isUpright: boolean;
   showsRuler: boolean;
-  /** Off where the heading and controls lie over the card. */
-  showsArrows: boolean;
+  /** The heading and controls lie over the card, so it has no arrows and a higher label. */
+  isOverlaid: boolean;
 }
 
 /** Ticks along the x axis from 0 to `RULER_LENGTH_MM`. */
@@ -49,11 +49,12 @@ export function CardOutline({
   dpPerMm,
   isUpright,
   showsRuler,
-  showsArrows,
+  isOverlaid,
 }: CardOutlineProps): ReactElement {
   const length = CARD_SIZE_MM.longEdge * dpPerMm - OUTLINE_WIDTH;
   const breadth = CARD_SIZE_MM.shortEdge * dpPerMm - OUTLINE_WIDTH;
   const rotationDeg = isUpright ? 90 : 0;
+  const labelY = isOverlaid && !showsRuler ? -48 : 4;
   return (
     <Svg {...areaSize}>
       <G transform={`translate(${areaSize.width / 2} ${areaSize.height / 2})`}>
@@ -91,7 +92,7 @@ export function CardOutline({
               ))}
             </G>
           )}
-          {showsArrows && (
+          {!showsRuler && !isOverlaid && (
             <Path
               d={createArrowsPath(length / 2)}
               fill="none"
@@ -102,7 +103,7 @@ export function CardOutline({
           )}
         </G>
         <DiagramText
-          y={4}
+          y={labelY}
           fontSize={26}
           fontFamily={fonts.bold}
           fill={colors.text}
@@ -110,7 +111,7 @@ export function CardOutline({
           {showsRuler ? '8 cm' : '85.60 mm'}
         </DiagramText>
         <DiagramText
-          y={24}
+          y={labelY + 20}
           fontSize={13}
           fontFamily={fonts.regular}
           fill={colors.secondary}

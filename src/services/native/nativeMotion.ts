@@ -12,7 +12,6 @@ import {
   defer,
   exhaustMap,
   map,
-  scan,
   timer,
   withLatestFrom,
   type Observable,
@@ -28,9 +27,6 @@ const SAMPLE_INTERVAL_MS = 20;
 /** Polled, because a half turn of the display raises no event. It is shorter than the rotation's animation. */
 const ROTATION_POLL_INTERVAL_MS = 150;
 
-/** The weight of each new accelerometer sample, where there is no gravity sensor. */
-const LOW_PASS_WEIGHT = 0.4;
-
 function observeSensor(
   sensor: Observable<SensorData>,
   type: keyof typeof SensorTypes,
@@ -39,17 +35,6 @@ function observeSensor(
     setUpdateIntervalForType(SensorTypes[type], SAMPLE_INTERVAL_MS);
     return sensor;
   });
-}
-
-function applyLowPass(previous: SensorData, sample: SensorData): SensorData {
-  const blend = (axis: 'x' | 'y' | 'z'): number =>
-    previous[axis] + LOW_PASS_WEIGHT * (sample[axis] - previous[axis]);
-  return {
-    x: blend('x'),
-    y: blend('y'),
-    z: blend('z'),
-    timestamp: sample.timestamp,
-  };
 }
 
 function subscribeInScreenAxes(
@@ -76,11 +61,8 @@ export const nativeMotion: Motion = {
   subscribeToUpVector: observer =>
     subscribeInScreenAxes(
       observeSensor(gravity, 'gravity').pipe(
-        catchError(() =>
-          observeSensor(accelerometer, 'accelerometer').pipe(
-            scan(applyLowPass),
-          ),
-        ),
+        // Consumers low-pass filter the up vector; a second filter here would delay settling.
+        catchError(() => observeSensor(accelerometer, 'accelerometer')),
         map(sample => ({
           ...sample,
           ...convertGravityToUp(sample, Platform.OS),

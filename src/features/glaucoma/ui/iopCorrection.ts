@@ -1,0 +1,89 @@
+import { createCalculatorScreen } from '../../../components/calculator/CalculatorScreen';
+import {
+  createCheckboxField,
+  createNumberField,
+} from '../../../components/calculator/fields';
+import {
+  formatCompact,
+  formatDecimal,
+  formatSigned,
+} from '../../../core/formatNumber';
+import { CORRECTION_VALIDITY, IOP_CORRECTION_METHOD } from '../core/methods';
+import {
+  CORRECTION_METHOD_IDS,
+  CORRECTION_METHODS,
+  correctPressure,
+  LINEAR_RANGE_UM,
+  PRESSURE_RANGE_MMHG,
+  THICKNESS_RANGE_UM,
+} from '../core/thicknessCorrection';
+import { appendEye, OPTIONAL_EYE_FIELD } from './optionalEye';
+
+export default createCalculatorScreen({
+  method: IOP_CORRECTION_METHOD,
+  fields: {
+    eye: OPTIONAL_EYE_FIELD,
+    measuredMmHg: createNumberField({
+      label: 'Pressure',
+      unit: 'mmHg',
+      ...PRESSURE_RANGE_MMHG,
+    }),
+    cornealThicknessUm: createNumberField({
+      label: 'Corneal thickness',
+      unit: 'µm',
+      ...THICKNESS_RANGE_UM,
+    }),
+    hasAlteredCornea: createCheckboxField({
+      label: 'Altered cornea',
+      description: 'Refractive surgery, oedema, scarring or keratoconus',
+    }),
+  },
+  calculate({ eye, hasAlteredCornea, ...inputs }) {
+    if (hasAlteredCornea) {
+      return {
+        blockedMessage:
+          'Thickness corrections are not valid after refractive surgery, or with oedema, scarring or keratoconus.',
+      };
+    }
+    const corrections = CORRECTION_METHOD_IDS.map(methodId => ({
+      ...CORRECTION_METHODS[methodId],
+      ...correctPressure(methodId, inputs),
+    }));
+    const nonlinearNames = corrections
+      .filter(item => item.isBeyondLinearRange)
+      .map(item => item.name);
+    const warnings = [
+      nonlinearNames.length > 0 &&
+        `The thickness is more than ${LINEAR_RANGE_UM} µm from the reference, where a linear correction is unproven: ${nonlinearNames.join(', ')}.`,
+      corrections.some(item => item.adjustedMmHg === null) &&
+        'An adjusted value of zero or less is withheld.',
+    ];
+    return {
+      summary: {
+        title: appendEye('Measured pressure', eye),
+        value: formatCompact(inputs.measuredMmHg),
+        unit: 'mmHg',
+        description: `${CORRECTION_VALIDITY} Adjusted for ${formatCompact(inputs.cornealThicknessUm)} µm:`,
+        readings: corrections.map(({ name, adjustedMmHg }) => ({
+          label: name,
+          value:
+            adjustedMmHg === null
+              ? 'Withheld'
+              : `${formatDecimal(adjustedMmHg, 1)} mmHg`,
+        })),
+        warnings: warnings.filter(warning => warning !== false),
+        tables: [
+          {
+            columns: ['Method', 'Reference, µm', 'Change, mmHg'],
+            rows: corrections.map(({ name, referenceUm, correctionMmHg }) => [
+              name,
+              String(referenceUm),
+              formatSigned(correctionMmHg, 1),
+            ]),
+          },
+        ],
+        notes: ['For applanation pressures only.'],
+      },
+    };
+  },
+});

@@ -7,16 +7,58 @@ import {
   readPrescription,
   SPHERE_FIELD,
 } from '../../../components/calculator/prescriptionFields';
-import { formatCompact, formatSigned } from '../../../core/formatNumber';
+import { formatSignedDiopters } from '../../../core/formatDiopters';
+import { formatCompact } from '../../../core/formatNumber';
 import {
   calculateSphericalEquivalentD,
   convertVertex,
   formatPrescription,
   transposePrescription,
+  type Prescription,
 } from '../../../core/prescription';
-import { PRESCRIPTION_METHOD } from '../core/prescriptionMethod';
+import type { LabeledValue, ResultSummary } from '../../../types/result';
+import { roundPrescription } from '../core/lensStep';
+import { PRESCRIPTION_METHOD } from '../core/methods';
+import { createPowerCrossDrawing } from './powerCrossDrawing';
 
-const VERTEX_RULE = { unit: 'mm', min: 0, max: 20 };
+const VERTEX_RULE = { unit: 'mm', min: 0, max: 25 };
+
+/** The conversion diverges as the focal point approaches the new vertex. */
+const MAX_CONVERTED_POWER_D = 50;
+
+function isWithinPowerLimit({ sphereD, cylinderD }: Prescription): boolean {
+  return (
+    Math.max(Math.abs(sphereD), Math.abs(sphereD + cylinderD)) <=
+    MAX_CONVERTED_POWER_D
+  );
+}
+
+function createEquivalentReading(prescription: Prescription): LabeledValue {
+  return {
+    label: 'Spherical equivalent',
+    value: formatSignedDiopters(calculateSphericalEquivalentD(prescription)),
+  };
+}
+
+function formatVertex(vertexMm: number): string {
+  return vertexMm === 0 ? 'At the cornea' : `At ${formatCompact(vertexMm)} mm`;
+}
+
+function summarizeTransposition(prescription: Prescription): ResultSummary {
+  return {
+    title: 'Transposed',
+    value: formatPrescription(transposePrescription(prescription)),
+    readings: [
+      { label: 'As entered', value: formatPrescription(prescription) },
+      createEquivalentReading(prescription),
+    ],
+    drawings: [
+      createPowerCrossDrawing([
+        { title: 'The same in both forms', prescription },
+      ]),
+    ],
+  };
+}
 
 export default createCalculatorScreen({
   method: PRESCRIPTION_METHOD,
@@ -35,7 +77,7 @@ export default createCalculatorScreen({
         ...VERTEX_RULE,
         label: 'To',
         placeholder: 'Same',
-        hint: '0 to 20 mm; 0 is a contact lens',
+        hint: '0 to 25 mm; 0 is a contact lens',
       }),
     ),
   },
@@ -44,34 +86,40 @@ export default createCalculatorScreen({
     if ('blockedMessage' in prescription) {
       return prescription;
     }
+    if (toVertexMm === fromVertexMm) {
+      return { summary: summarizeTransposition(prescription) };
+    }
     const converted = convertVertex(prescription, fromVertexMm, toVertexMm);
-    const transposed = {
+    if (!isWithinPowerLimit(converted)) {
+      return {
+        blockedMessage:
+          'The converted power would exceed 50 D. Check the powers and the distances.',
+      };
+    }
+    const transposedReading = {
       label: 'Transposed',
       value: formatPrescription(transposePrescription(converted)),
     };
-    const equivalent = {
-      label: 'Spherical equivalent',
-      value: `${formatSigned(calculateSphericalEquivalentD(converted), 2)} D`,
-    };
     return {
-      summary:
-        toVertexMm === fromVertexMm
-          ? {
-              title: transposed.label,
-              value: transposed.value,
-              readings: [
-                {
-                  label: 'As entered',
-                  value: formatPrescription(prescription),
-                },
-                equivalent,
-              ],
-            }
-          : {
-              title: `At ${formatCompact(toVertexMm)} mm`,
-              value: formatPrescription(converted),
-              readings: [transposed, equivalent],
-            },
+      summary: {
+        title: formatVertex(toVertexMm),
+        value: formatPrescription(converted),
+        readings: [
+          {
+            label: 'Nearest 0.25 D',
+            value: formatPrescription(roundPrescription(converted)),
+          },
+          ...(prescription.cylinderD === 0
+            ? []
+            : [transposedReading, createEquivalentReading(converted)]),
+        ],
+        drawings: [
+          createPowerCrossDrawing([
+            { title: formatVertex(fromVertexMm), prescription },
+            { title: formatVertex(toVertexMm), prescription: converted },
+          ]),
+        ],
+      },
     };
   },
 });

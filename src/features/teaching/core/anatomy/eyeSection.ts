@@ -43,6 +43,12 @@ import {
   LENS_X,
   type LensOptions,
 } from './lensSection';
+import {
+  drawBothHalves,
+  drawCornea,
+  drawIrisAndCiliaryBody,
+  drawOpticNerve,
+} from './eyeSectionParts';
 import { createTrunk, formatVessels, growVessels } from './vessels';
 
 /*

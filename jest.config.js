@@ -16,7 +16,19 @@ module.exports = {
       testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
       globalSetup: '<rootDir>/test/browser/startPreview.mjs',
       globalTeardown: '<rootDir>/test/browser/stopPreview.mjs',
-      transform: { '\\.(ts|mjs)$': 'babel-jest' },
+      // The React Native preset adds helpers, which a function sent to the page cannot reach.
+      transform: {
+        '\\.(ts|mjs)$': [
+          'babel-jest',
+          {
+            configFile: false,
+            plugins: [
+              '@babel/plugin-transform-typescript',
+              '@babel/plugin-transform-modules-commonjs',
+            ],
+          },
+        ],
+      },
       transformIgnorePatterns: ['/node_modules/', 'Preview\\.mjs$'],
     },
   ],

@@ -1,5 +1,5 @@
 import { createRoot } from 'react-dom/client';
-import { TextInput } from 'react-native';
+import { Dimensions, TextInput } from 'react-native';
 
 import { App } from '../src/App';
 import { TOOLS } from '../src/features/registry';
@@ -14,6 +14,13 @@ import { Workbench } from './Workbench';
 Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 });
+
+// A browser has no system text size, so `fontScale=` supplies the one that layouts read.
+const fontScale = Number(
+  new URLSearchParams(location.search).get('fontScale') ?? 1,
+);
+const getDimensions = Dimensions.get;
+Dimensions.get = name => ({ ...getDimensions(name), fontScale });
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
 const isDesktopWindow = matchMedia(

@@ -27,18 +27,37 @@ export async function writeContactSheet(
   await page.close();
 }
 
-/** Approximates the system's 200% text size, which a browser does not apply. It ignores per-text limits. */
+/**
+ * Draws text at 200%, as a phone would and a browser does not, within each Text's own limit.
+ * Open the page with `fontScale=2`, so that the layouts for large text apply too.
+ */
 export function enlargeText(page) {
   return page.evaluate(() => {
-    const elements = [...document.querySelectorAll('[dir=auto], input')].filter(
-      element =>
-        !element.closest('[data-testid=stimulus], [data-enlarged]') &&
-        !getComputedStyle(element).fontFamily.includes('Ionicons'),
-    );
-    for (const element of elements) {
+    function findScale(element) {
+      const fiberKey = Object.keys(element).find(key =>
+        key.startsWith('__reactFiber'),
+      );
+      // The Text or TextInput is within a few components of its DOM element.
+      for (
+        let fiber = element[fiberKey], depth = 0;
+        fiber && depth < 4;
+        fiber = fiber.return, depth++
+      ) {
+        const { allowFontScaling, maxFontSizeMultiplier } =
+          fiber.memoizedProps ?? {};
+        if (allowFontScaling === false || maxFontSizeMultiplier) {
+          return allowFontScaling === false ? 1 : maxFontSizeMultiplier;
+        }
+      }
+      return 2;
+    }
+    for (const element of document.querySelectorAll(
+      ':is([dir=auto], span, input):not([data-enlarged])',
+    )) {
       const { fontSize, lineHeight } = getComputedStyle(element);
-      element.style.fontSize = `${2 * parseFloat(fontSize)}px`;
-      element.style.lineHeight = `${2 * parseFloat(lineHeight)}px`;
+      const scale = findScale(element);
+      element.style.fontSize = `${scale * parseFloat(fontSize)}px`;
+      element.style.lineHeight = `${scale * parseFloat(lineHeight)}px`;
       element.dataset.enlarged = 'true';
     }
   });

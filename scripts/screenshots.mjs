@@ -31,7 +31,7 @@ const { values: options, positionals: names } = parseArgs({
 async function captureScreen(browser, { name, query }, deviceName) {
   const { page, errors } = await openPreview(
     browser,
-    query,
+    options['large-text'] ? `${query}&fontScale=2` : query,
     DEVICES[deviceName],
   );
   if (options['large-text']) {

@@ -65,6 +65,7 @@ export async function renderApp({
 /** Jest has no layout engine, so a test reports the size that a view would get. */
 export function layOut(testId, size) {
   fireEvent(screen.getByTestId(testId), 'layout', {
+    persist() {},
     nativeEvent: { layout: { x: 0, y: 0, ...size } },
   });
 }

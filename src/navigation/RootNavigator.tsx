@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement } from 'react';
 
 import { ForYouScreen } from '../screens/home/ForYouScreen';
 import { ReorderFavoritesScreen } from '../screens/home/ReorderFavoritesScreen';
@@ -14,6 +14,17 @@ import { ScreenBoundary } from './ScreenBoundary';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParamList>();
+
+// Flows that several features open. They load on first use, as tools do.
+const MeasureDistanceScreen = lazy(
+  () => import('../features/distance/ui/MeasureDistanceScreen'),
+);
+const GlassesProfilesScreen = lazy(
+  () => import('../features/binocular/ui/GlassesProfilesScreen'),
+);
+const GlassesCalibrationScreen = lazy(
+  () => import('../features/binocular/ui/GlassesCalibrationScreen'),
+);
 
 export function RootNavigator(): ReactElement {
   return (
@@ -36,6 +47,12 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="EditProfile" component={EditProfileScreen} />
       <Stack.Screen name="Recalibrate" component={RecalibrateScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="MeasureDistance" component={MeasureDistanceScreen} />
+      <Stack.Screen name="GlassesProfiles" component={GlassesProfilesScreen} />
+      <Stack.Screen
+        name="GlassesCalibration"
+        component={GlassesCalibrationScreen}
+      />
     </Stack.Navigator>
   );
 }

@@ -10,6 +10,8 @@ import { Typography } from './Typography';
 
 /** A generous mean glyph width of the cell text, in dp. */
 const CHARACTER_WIDTH_DP = 7.6;
+/** Short cells are mostly digits and capitals, which are wider than the mean. */
+const SHORT_CELL_ALLOWANCE_DP = 4;
 const CELL_PADDING_DP = 6;
 /** A longer cell is prose, which wraps at this width. */
 const MAX_LINE_CHARACTER_COUNT = 14;
@@ -27,7 +29,9 @@ function calculateColumnWidths(
       ...cells.map(cell => Math.min(cell.length, MAX_LINE_CHARACTER_COUNT)),
     );
     return (
-      characterCount * CHARACTER_WIDTH_DP * fontScale + 2 * CELL_PADDING_DP
+      (characterCount * CHARACTER_WIDTH_DP + SHORT_CELL_ALLOWANCE_DP) *
+        fontScale +
+      2 * CELL_PADDING_DP
     );
   });
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { splitIntoChunks } from '../../core/math';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { colors, radii, spacing } from '../../theme';
 import { Icon } from './Icon';
 import type { ChoiceProps, Option } from './option';
@@ -29,6 +30,7 @@ export function OptionCards<Value extends string | number>({
   onChange,
   columnCount = 1,
 }: OptionCardsProps<Value>): ReactElement {
+  const { hasLargeText } = useWindowLayout();
   const isList = columnCount === 1;
   const align = isList ? undefined : 'center';
 
@@ -45,6 +47,7 @@ export function OptionCards<Value extends string | number>({
         style={[
           styles.card,
           isList && styles.listCard,
+          !isList && option.picture !== undefined && styles.pictureCard,
           isSelected && styles.selectedCard,
         ]}
       >
@@ -72,11 +75,13 @@ export function OptionCards<Value extends string | number>({
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
-      {splitIntoChunks(options, columnCount).map((rowOptions, rowIndex) => (
-        <View key={rowIndex} style={styles.row}>
-          {rowOptions.map(renderCard)}
-        </View>
-      ))}
+      {splitIntoChunks(options, hasLargeText ? 1 : columnCount).map(
+        (rowOptions, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {rowOptions.map(renderCard)}
+          </View>
+        ),
+      )}
     </View>
   );
 }
@@ -97,6 +102,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   listCard: { flexDirection: 'row', gap: 12, paddingHorizontal: 12 },
+  // Pictures in a row stay level when one label wraps.
+  pictureCard: { justifyContent: 'flex-start' },
   selectedCard: { borderColor: colors.accent, backgroundColor: colors.well },
   listText: { flex: 1 },
   cardText: { alignSelf: 'stretch' },

@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  choose,
+  press,
+  renderTool,
+  saveWithLabel,
+} from '../../../../test/renderApp';
+
+beforeEach(() => jest.useFakeTimers());
+
+async function openResponseSheet() {
+  await press('Record');
+  await screen.findByText('Record the answer');
+}
+
+it('opens without a glasses profile and saves the answer for the chosen eye', async () => {
+  const services = await renderTool('duochrome', { hasGlasses: false });
+  await openResponseSheet();
+  await choose('Left eye');
+  await choose('Green clearer');
+  await press('Show result');
+
+  const { content } = await saveWithLabel(services, 'Check');
+
+  expect(content.outputs).toMatchObject({
+    title: 'Duochrome · Left eye',
+    value: 'Green clearer',
+  });
+});
+
+it('gives no result until an eye is chosen', async () => {
+  await renderTool('duochrome');
+  await openResponseSheet();
+  await choose('Equal');
+
+  expect(screen.getByRole('button', { name: 'Show result' })).toBeDisabled();
+});
+
+it('offers a distance at which the letters fit', async () => {
+  await renderTool('duochrome', {
+    preferences: { 'distanceMm:duochrome': 6000 },
+  });
+  expect(screen.getByRole('button', { name: 'Record' })).toBeDisabled();
+
+  await press('Test at 5.55 m');
+
+  expect(screen.queryByText('Too large at this distance')).toBeNull();
+});

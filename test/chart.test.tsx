@@ -5,6 +5,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
+import { getAnswerKeyNames, openSheet } from './chartActions';
 import { createFakeServices } from './fakes/createFakeServices';
 import { measurePathBounds } from './measurePathBounds';
 import {
@@ -14,6 +15,10 @@ import {
   press,
   renderTool,
 } from './renderApp';
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 
 function getOptotypePath() {
   return screen.getByTestId('optotypes').props.d;
@@ -115,7 +120,7 @@ describe('acuity chart', () => {
   it('keeps its size and names the range for an out-of-range distance', async () => {
     await renderTool('tumbling-e');
     const expectedHeightDp = getOptotypeHeightDp();
-    await press('Test settings');
+    await openSheet();
     await enterText('Distance', '4');
     await enterText('Distance', '40');
     expect(
@@ -127,10 +132,41 @@ describe('acuity chart', () => {
   it('gives the same answer key in mirror mode', async () => {
     await renderTool('tumbling-e');
     await press('Answers');
-    const expectedKey = within(screen.getByTestId('answer-key')).getByText(/·/)
-      .props.children;
+    const expectedNames = getAnswerKeyNames();
     await press('Mirror');
-    expect(screen.getByTestId('answer-key')).toHaveTextContent(expectedKey);
+    expect(getAnswerKeyNames()).toEqual(expectedNames);
+  });
+
+  it('shows several lines in the multi-line view', async () => {
+    await renderTool('logmar-chart');
+    await openSheet();
+    await choose('Multi-line');
+    expect(screen.getAllByTestId('optotypes')).toHaveLength(6);
+  });
+
+  it('keeps messages and answers out of the stimulus view', async () => {
+    await renderTool('logmar-chart');
+    await press('Answers');
+    const stimulus = within(screen.getByTestId('stimulus'));
+    expect(stimulus.queryAllByText(/./)).toEqual([]);
+    await choose('Line 1.3');
+    expect(stimulus.queryAllByText(/./)).toEqual([]);
+  });
+
+  it('keeps the answer key open across lines when the patient cannot read it', async () => {
+    await renderTool('logmar-chart');
+    await press('Answers');
+    await choose('Line 0.1');
+    expect(screen.getByTestId('answer-key')).toBeOnTheScreen();
+  });
+
+  it('closes the answer key on a new line when the patient could read it', async () => {
+    await renderTool('near-chart');
+    await choose('Line 0.3');
+    await press('Answers');
+    expect(screen.getByTestId('answer-key')).toBeOnTheScreen();
+    await choose('Line 0.2');
+    expect(screen.queryByTestId('answer-key')).toBeNull();
   });
 
   it('reopens with its last settings', async () => {

@@ -49,15 +49,17 @@ export function BrowsingView(props: BrowsingViewProps): ReactElement {
       distanceHint={isMirrored ? MIRROR_DISTANCE_HINT : undefined}
       cameraDistance={isMirrored ? 'disabled' : 'enabled'}
       pills={
-        <>
-          {props.getLevelPillLabel && (
-            <Pill label={props.getLevelPillLabel(level)} />
-          )}
-          {isMirrored && (
-            <Pill kind="warning" icon="swap-horizontal" label="Mirrored" />
-          )}
-          {props.pills}
-        </>
+        (props.getLevelPillLabel || isMirrored || props.pills) && (
+          <>
+            {props.getLevelPillLabel && (
+              <Pill label={props.getLevelPillLabel(level)} />
+            )}
+            {isMirrored && (
+              <Pill kind="warning" icon="swap-horizontal" label="Mirrored" />
+            )}
+            {props.pills}
+          </>
+        )
       }
       controls={
         <LevelStrip

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Answer } from '../../core/optotypes/optotype';
@@ -15,7 +15,10 @@ interface MarkingRowProps {
   /** Otherwise each target is shown by its position alone. */
   showsAnswers: boolean;
   isRightToLeft?: boolean;
-  onSubmit: (marks: boolean[]) => void;
+  /** True for a correct response, one for each answer. */
+  marks: readonly boolean[];
+  onToggle: (index: number) => void;
+  onSubmit: () => void;
 }
 
 /** A missed target differs only by a small mark, so the patient gets no feedback from it. */
@@ -24,19 +27,10 @@ export function MarkingRow({
   firstIndex,
   showsAnswers,
   isRightToLeft,
+  marks,
+  onToggle,
   onSubmit,
 }: MarkingRowProps): ReactElement {
-  const [missedIndexes, setMissedIndexes] = useState<readonly number[]>([]);
-  const marks = answers.map((_, index) => !missedIndexes.includes(index));
-
-  function toggleMark(index: number): void {
-    setMissedIndexes(
-      marks[index]
-        ? [...missedIndexes, index]
-        : missedIndexes.filter(other => other !== index),
-    );
-  }
-
   return (
     <View style={styles.row}>
       <View
@@ -52,7 +46,7 @@ export function MarkingRow({
               aria-label={`Target ${position}${showsAnswers ? `, ${answer.name}` : ''}`}
               accessibilityHint="Ticked when read correctly"
               aria-checked={marks[index]}
-              onPress={() => toggleMark(index)}
+              onPress={() => onToggle(index)}
               style={styles.touchTarget}
             >
               <View style={styles.chip}>
@@ -80,7 +74,7 @@ export function MarkingRow({
       <Touchable
         aria-label="Next"
         disabled={answers.length === 0}
-        onPress={() => onSubmit(marks)}
+        onPress={() => onSubmit()}
         style={styles.nextButton}
       >
         <Typography

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { CHART_COLORS } from '../../core/chart/chartColors';
 import {
@@ -6,7 +6,6 @@ import {
   type ScoringPosition,
   type ScoringRun,
 } from '../../core/chart/rowScoring';
-import { createIndexes } from '../../core/math';
 import { StimulusFrame } from '../stimulus/StimulusFrame';
 import { Pill } from '../ui/Pill';
 import { ChartCanvas } from './ChartCanvas';
@@ -32,8 +31,27 @@ export function ScoringView(props: ScoringViewProps): ReactElement {
   const { setFieldSize, getStatus, page, showsAnswers, answersAction } =
     useChartPage(props, { level, seed, firstScoredIndex: firstIndex });
   const answers = page?.rows[0]?.answers ?? [];
-  const submitMarks = (marks: readonly boolean[]): void =>
-    controller.advance(recordMarks(run, marks));
+  // Kept here, because hiding the controls unmounts the marking row.
+  const [missedIndexes, setMissedIndexes] = useState<readonly number[]>([]);
+  const marks = answers.map((_, index) => !missedIndexes.includes(index));
+
+  function toggleMark(index: number): void {
+    setMissedIndexes(
+      marks[index]
+        ? [...missedIndexes, index]
+        : missedIndexes.filter(other => other !== index),
+    );
+  }
+
+  function submitMarks(pageMarks: readonly boolean[]): void {
+    setMissedIndexes([]);
+    controller.advance(recordMarks(run, pageMarks));
+  }
+
+  function undoPage(): void {
+    setMissedIndexes([]);
+    controller.undo();
+  }
 
   return (
     <StimulusFrame
@@ -50,20 +68,20 @@ export function ScoringView(props: ScoringViewProps): ReactElement {
           )}
           {answers.length > 0 && answers.length < rowLength && (
             <Pill
-              label={`${firstIndex + answers.length} of ${rowLength}`}
-              icon="albums-outline"
+              label={`${answers.length > 1 ? `${firstIndex + 1}–` : ''}${firstIndex + answers.length} of ${rowLength}`}
             />
           )}
         </>
       }
       controls={
         <MarkingRow
-          key={`${level}:${firstIndex}`}
           answers={answers}
           firstIndex={firstIndex}
           showsAnswers={showsAnswers}
           isRightToLeft={page?.isRightToLeft}
-          onSubmit={submitMarks}
+          marks={marks}
+          onToggle={toggleMark}
+          onSubmit={() => submitMarks(marks)}
         />
       }
       actions={[
@@ -71,15 +89,14 @@ export function ScoringView(props: ScoringViewProps): ReactElement {
           icon: 'arrow-undo-outline',
           label: 'Undo',
           isDisabled: !controller.canUndo,
-          onPress: controller.undo,
+          onPress: undoPage,
         },
         answersAction,
         {
           icon: 'close-circle-outline',
           label: 'None read',
           isDisabled: !page,
-          onPress: () =>
-            submitMarks(createIndexes(rowLength - firstIndex).map(() => false)),
+          onPress: () => submitMarks(answers.map(() => false)),
         },
         {
           icon: 'flag-outline',

@@ -2,8 +2,6 @@ import { useState } from 'react';
 
 import { EYE_LABELS } from '../../../core/eye';
 import { createSeed } from '../../../core/random';
-import { useAndroidBack } from '../../../hooks/useAndroidBack';
-import { useIsForeground } from '../../../hooks/useIsForeground';
 import type { TestDistance } from '../../../hooks/useTestDistance';
 import type { TestedEye } from '../../../types/records';
 import type { LabeledValue } from '../../../types/result';
@@ -74,8 +72,6 @@ export function useTestSession<Run>(
       exit();
     }
   }
-
-  useAndroidBack(useIsForeground() && session !== null, requestExit);
 
   return {
     session,

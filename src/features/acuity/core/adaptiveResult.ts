@@ -9,7 +9,7 @@ import {
   type ThresholdEstimate,
 } from './adaptiveThreshold';
 
-/** About 1.5 times the interval of a consistent observer with a shallow slope. */
+/** A consistent observer's interval is about half this wide. */
 const MAX_EXPECTED_INTERVAL_LOGMAR = 0.5;
 
 const WIDE_INTERVAL_WARNING =

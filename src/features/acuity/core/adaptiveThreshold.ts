@@ -7,10 +7,12 @@ const GRID_STEP_LOGMAR = 0.01;
 /** Thresholds beyond the drawable sizes stay possible, which is how a limit is detected. */
 const GRID_MARGIN_LOGMAR = 0.5;
 /** Observers differ in slope, so the posterior is taken over these logistic scales too. */
-const PSYCHOMETRIC_SCALES = [0.04, 0.07, 0.11];
+const PSYCHOMETRIC_SCALES = [0.06, 0.11];
 const LAPSE_RATE = 0.02;
 /** Guessing makes a trial most informative slightly above the threshold. */
-const PLACEMENT_OFFSET_LOGMAR = 0.03;
+const PLACEMENT_OFFSET_LOGMAR = 0.02;
+/** A weak normal prior: it saves the trials that one early lapse or lucky guess would cost. */
+const PRIOR = { meanLogMar: 0.3, deviationLogMar: 0.5 };
 const FIRST_TRIAL_LOGMAR = 0.8;
 const INTERVAL_TAIL = 0.025;
 
@@ -60,12 +62,16 @@ export function startAdaptiveRun(
   }
   const gridCount =
     Math.round((spanLogMar + 2 * GRID_MARGIN_LOGMAR) / GRID_STEP_LOGMAR) + 1;
-  const uniformPrior = createIndexes(gridCount).map(() => 1);
+  const prior = createIndexes(gridCount).map(index => {
+    const zScore =
+      (getGridLogMar(range, index) - PRIOR.meanLogMar) / PRIOR.deviationLogMar;
+    return Math.exp(-(zScore ** 2) / 2);
+  });
   return {
     range,
     alternativeCount,
     trials: [],
-    weightsByScale: PSYCHOMETRIC_SCALES.map(() => uniformPrior),
+    weightsByScale: PSYCHOMETRIC_SCALES.map(() => prior),
   };
 }
 
@@ -100,17 +106,21 @@ export function getNextLogMar(run: AdaptiveRun): number | null {
 
 export function recordTrial(run: AdaptiveRun, trial: Trial): AdaptiveRun {
   const guessRate = 1 / run.alternativeCount;
-  const weightsByScale = PSYCHOMETRIC_SCALES.map((scale, scaleIndex) =>
-    (run.weightsByScale[scaleIndex] ?? []).map((weight, index) => {
-      const excessLogMar = trial.logMar - getGridLogMar(run.range, index);
+  const weightsByScale = PSYCHOMETRIC_SCALES.map((scale, scaleIndex) => {
+    // exp((threshold − size) / scale) is a geometric series along the grid.
+    const stepFactor = Math.exp(GRID_STEP_LOGMAR / scale);
+    let missOdds = Math.exp(
+      (getGridLogMar(run.range, 0) - trial.logMar) / scale,
+    );
+    return (run.weightsByScale[scaleIndex] ?? []).map(weight => {
       const correctProbability =
-        guessRate +
-        (1 - LAPSE_RATE - guessRate) / (1 + Math.exp(-excessLogMar / scale));
+        guessRate + (1 - LAPSE_RATE - guessRate) / (1 + missOdds);
+      missOdds *= stepFactor;
       return (
         weight * (trial.isCorrect ? correctProbability : 1 - correctProbability)
       );
-    }),
-  );
+    });
+  });
   return { ...run, trials: [...run.trials, trial], weightsByScale };
 }
 

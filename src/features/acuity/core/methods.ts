@@ -102,7 +102,7 @@ export const ADAPTIVE_METHOD: MethodSource = {
   ],
   appRules: [
     'The procedure is Arcmin’s own variation of Best PEST. It has been checked by simulation and has no clinical validation.',
-    'k is the number of alternatives. The scale s is averaged over 0.04, 0.07 and 0.11 logMAR.',
+    'k is the number of alternatives. The scale s is averaged over 0.06 and 0.11 logMAR. The prior is normal, with a mean of 0.3 and a standard deviation of 0.5 logMAR.',
     'A test has 22 optotypes. “Not seen” counts as a wrong answer.',
     SCREEN_LIMIT_RULE,
   ],

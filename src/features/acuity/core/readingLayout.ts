@@ -1,6 +1,7 @@
+import svgpath from 'svgpath';
+
 import type { LineDrawing } from '../../../core/chart/lineLayout';
 import { calculateSum, type Point } from '../../../core/math';
-import { transformOptotypePath } from '../../../core/optotypes/optotype';
 import { requireDefined } from '../../../core/requireDefined';
 import readingFont from './readingGlyphs.json';
 
@@ -9,10 +10,33 @@ import readingFont from './readingGlyphs.json';
 
 interface Glyph {
   advance: number;
-  path: string;
+  /** Absolute commands, each with its x and y coordinates alternating. */
+  segments: readonly { command: string; coordinates: readonly number[] }[];
 }
 
-const GLYPHS: Readonly<Record<string, Glyph>> = readingFont.glyphs;
+function parseGlyph({
+  advance,
+  path,
+}: {
+  advance: number;
+  path: string;
+}): Glyph {
+  const segments: Glyph['segments'][number][] = [];
+  svgpath(path).iterate(([command, ...coordinates]) => {
+    segments.push({ command, coordinates });
+  });
+  return { advance, segments };
+}
+
+// Parsed once: a multi-line page draws about 500 glyphs.
+const GLYPHS = new Map(
+  Object.entries(readingFont.glyphs).map(([character, glyph]) => [
+    character,
+    parseGlyph(glyph),
+  ]),
+);
+const wordWidthsUnits = new Map<string, number>();
+
 const LINE_HEIGHT_UNITS = 1.2 * readingFont.unitsPerEm;
 /** Breaks a sentence into three short lines, as reading charts do. */
 const MAX_LINE_WIDTH_UNITS = 9.5 * readingFont.unitsPerEm;
@@ -25,11 +49,30 @@ export interface TextBlock {
 }
 
 function getGlyph(character: string): Glyph {
-  return requireDefined(GLYPHS[character], `glyph "${character}"`);
+  return requireDefined(GLYPHS.get(character), `glyph "${character}"`);
 }
 
-function measureTextUnits(text: string): number {
-  return calculateSum([...text].map(character => getGlyph(character).advance));
+function measureWordUnits(word: string): number {
+  const widthUnits =
+    wordWidthsUnits.get(word) ??
+    calculateSum([...word].map(character => getGlyph(character).advance));
+  wordWidthsUnits.set(word, widthUnits);
+  return widthUnits;
+}
+
+function formatGlyphPath(
+  { segments }: Glyph,
+  origin: Point,
+  dpPerUnit: number,
+): string {
+  let path = '';
+  for (const { command, coordinates } of segments) {
+    const values = coordinates.map((units, index) =>
+      ((index % 2 === 0 ? origin.x : origin.y) + units * dpPerUnit).toFixed(3),
+    );
+    path += command + values.join(' ');
+  }
+  return path;
 }
 
 /** A word wider than `maxWidthDp` stays whole, so the block can be wider than that. */
@@ -40,18 +83,21 @@ export function wrapSentence(
 ): TextBlock {
   const dpPerUnit = xHeightDp / readingFont.xHeight;
   const maxWidthUnits = Math.min(MAX_LINE_WIDTH_UNITS, maxWidthDp / dpPerUnit);
-  const lines: string[] = [];
+  const lines: { text: string; widthUnits: number }[] = [];
   for (const word of sentence.split(' ')) {
-    const extendedLine = `${lines.at(-1) ?? ''} ${word}`;
-    if (lines.length > 0 && measureTextUnits(extendedLine) <= maxWidthUnits) {
-      lines[lines.length - 1] = extendedLine;
+    const line = lines.at(-1);
+    const wordUnits = measureWordUnits(word);
+    const addedUnits = measureWordUnits(' ') + wordUnits;
+    if (line && line.widthUnits + addedUnits <= maxWidthUnits) {
+      line.text += ` ${word}`;
+      line.widthUnits += addedUnits;
     } else {
-      lines.push(word);
+      lines.push({ text: word, widthUnits: wordUnits });
     }
   }
   return {
-    lines,
-    widthDp: Math.max(...lines.map(measureTextUnits)) * dpPerUnit,
+    lines: lines.map(line => line.text),
+    widthDp: Math.max(...lines.map(line => line.widthUnits)) * dpPerUnit,
     heightDp: lines.length * LINE_HEIGHT_UNITS * dpPerUnit,
     dpPerUnit,
   };
@@ -66,15 +112,11 @@ export function drawTextBlock(
     const baselineUnits =
       (lineIndex + 0.5) * LINE_HEIGHT_UNITS + readingFont.xHeight / 2;
     const y = center.y - heightDp / 2 + baselineUnits * dpPerUnit;
-    return [...line].map((character, index) => {
-      const offsetDp = measureTextUnits(line.slice(0, index)) * dpPerUnit;
-      const origin = { x: center.x - widthDp / 2 + offsetDp, y };
-      return transformOptotypePath(
-        getGlyph(character).path,
-        origin,
-        dpPerUnit,
-        false,
-      );
+    let x = center.x - widthDp / 2;
+    return [...line].map(getGlyph).map(glyph => {
+      const path = formatGlyphPath(glyph, { x, y }, dpPerUnit);
+      x += glyph.advance * dpPerUnit;
+      return path;
     });
   });
   return {

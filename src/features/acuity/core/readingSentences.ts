@@ -10,7 +10,7 @@ export const READING_SENTENCES: readonly string[] = [
   'The rain had gone by the time we got home',
   'They grow beans and peas at the end of spring',
   'We can see the river from the top of town',
-  'My uncle made us a pot of soup for lunch',
+  'My uncle will make us a pot of hot soup',
   'The boys flew their new kite over the long beach',
   'She wrote a note and put it under the clock',
   'A cold wind blew the dry leaves along the road',

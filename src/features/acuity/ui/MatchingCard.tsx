@@ -14,7 +14,6 @@ import {
   transformOptotypePath,
   type OptotypeSet,
 } from '../../../core/optotypes/optotype';
-import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useKeepAwake } from '../../../hooks/useDisplayHolds';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
@@ -54,7 +53,6 @@ export function MatchingCard({
   const [selectedName, setSelectedName] = useState<string | null>(null);
   const { isShort } = useWindowLayout();
   useKeepAwake();
-  useAndroidBack(true, onClose);
 
   function renderTiles(size: Size): ReactElement[] {
     const { columnCount, tileSize, sideDp } = chooseGrid(
@@ -111,8 +109,7 @@ export function MatchingCard({
       <FooterColumn>
         {!isShort && (
           <Typography variant="caption" color="secondary" align="center">
-            Show this close up first. Ask the child to name or point to each
-            one.
+            Ask the child to name or point to each one.
           </Typography>
         )}
         <ButtonRow primary={{ label: 'Show the chart', onPress: onClose }} />

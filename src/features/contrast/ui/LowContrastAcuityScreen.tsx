@@ -68,9 +68,10 @@ export default function LowContrastAcuityScreen({
         forcesMaxBrightness
         action={{
           icon: 'contrast',
-          label: `${percent}%`,
+          label: 'Contrast',
           onPress: () => setPercent(nextPercent),
         }}
+        getLevelPillLabel={() => `${percent}%`}
         pills={pills}
         settingsForm={
           <>

@@ -34,14 +34,18 @@ interface ResponseFrameProps extends Omit<
 /** True once `trialIndex` has been current for `BLANK_DURATION_MS`, and at first. */
 export function useIsTrialVisible(trialIndex: number): boolean {
   const [visibleIndex, setVisibleIndex] = useState(trialIndex);
+  const isVisible = visibleIndex === trialIndex;
   useEffect(() => {
+    if (isVisible) {
+      return undefined;
+    }
     const timer = setTimeout(
       () => setVisibleIndex(trialIndex),
       BLANK_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [trialIndex]);
-  return visibleIndex === trialIndex;
+  }, [trialIndex, isVisible]);
+  return isVisible;
 }
 
 /** One optotype, answered by a swipe on the field or a key. With no `page`, answers are ignored. */

@@ -1,6 +1,6 @@
 import { listTraceCases, measureTrace, TOLERANCE_DEG } from './tremorTrace';
 
-const results = listTraceCases(10).map(measureTrace);
+const results = listTraceCases(50).map(measureTrace);
 
 it('keeps the roll within 0.5° under tremor, at each display rotation and across the wraps', () => {
   expect(

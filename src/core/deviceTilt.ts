@@ -28,8 +28,3 @@ export function isPitchWithinLimit(
 ): boolean {
   return Math.abs(pitchDeg) <= maxPitchDeg + PITCH_TOLERANCE_DEG;
 }
-
-/** Rounds half away from zero, so that both sides round alike. Never returns −0. */
-export function roundAngleDeg(angleDeg: number): number {
-  return Math.sign(angleDeg) * Math.round(Math.abs(angleDeg)) + 0;
-}

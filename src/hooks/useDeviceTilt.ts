@@ -4,13 +4,13 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import {
   calculateDeviceTilt,
   isPitchWithinLimit,
-  roundAngleDeg,
   type DeviceTilt,
 } from '../core/deviceTilt';
 import {
   createObservableValue,
   type ObservableValue,
 } from '../core/observableValue';
+import { roundAwayFromZero } from '../core/roundAwayFromZero';
 import { createUpVectorFilter } from '../core/upVectorFilter';
 import type { Vector3 } from '../types/motion';
 import { useMotionSamples } from './useMotionSamples';
@@ -73,6 +73,6 @@ export function useRoundedTiltDeg(
 ): number | null {
   return useSyncExternalStore(state.subscribe, () => {
     const tilt = state.get();
-    return tilt.status === 'live' ? roundAngleDeg(tilt[angleName]) : null;
+    return tilt.status === 'live' ? roundAwayFromZero(tilt[angleName]) : null;
   });
 }

@@ -21,6 +21,8 @@ export interface LiveReading {
 }
 
 const NARROW_WINDOW_MAX_WIDTH = 360;
+/** At the default text size. */
+const ONE_ROW_MIN_WIDTH = 310;
 
 function ReadingCell({
   label,
@@ -75,8 +77,9 @@ export function LiveReadout({
   readings: readonly LiveReading[];
 }): ReactElement {
   const { surface, border: borderColor } = useToneColors();
-  const { hasLargeText } = useWindowLayout();
-  const rows = splitIntoChunks(readings, hasLargeText ? 2 : readings.length);
+  const { width, fontScale, hasLargeText } = useWindowLayout();
+  const fitsOneRow = !hasLargeText && width / fontScale >= ONE_ROW_MIN_WIDTH;
+  const rows = splitIntoChunks(readings, fitsOneRow ? readings.length : 2);
   return (
     <View style={[styles.panel, { backgroundColor: surface, borderColor }]}>
       {rows.map((row, rowIndex) => (

@@ -11,6 +11,7 @@ export const GLAUCOMA_TOOLS: readonly ToolDefinition[] = [
     subspecialties: ['glaucoma', 'general'],
     featuredRanks: { glaucoma: 2 },
     keywords: [
+      'glaucoma',
       'Schiotz',
       'Schioetz',
       'IOP',
@@ -35,6 +36,7 @@ export const GLAUCOMA_TOOLS: readonly ToolDefinition[] = [
     subspecialties: ['glaucoma', 'cornea', 'general'],
     featuredRanks: { glaucoma: 1 },
     keywords: [
+      'glaucoma',
       'IOP',
       'CCT',
       'pachymetry',
@@ -60,6 +62,7 @@ export const GLAUCOMA_TOOLS: readonly ToolDefinition[] = [
     subspecialties: ['glaucoma', 'general'],
     featuredRanks: { glaucoma: 3 },
     keywords: [
+      'glaucoma',
       'Van Herick',
       'Shaffer',
       'gonioscopy',

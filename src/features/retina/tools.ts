@@ -13,6 +13,7 @@ export const RETINA_TOOLS: readonly ToolDefinition[] = [
     subspecialties: ['retina', 'general'],
     featuredRanks: { retina: 3 },
     keywords: [
+      'retina',
       'DR',
       'NPDR',
       'PDR',
@@ -38,6 +39,7 @@ export const RETINA_TOOLS: readonly ToolDefinition[] = [
     kind: 'reference',
     subspecialties: ['retina', 'general'],
     keywords: [
+      'retina',
       'AMD',
       'ARMD',
       'Beckman',

@@ -1,6 +1,5 @@
+import { createBandScaleDrawing } from '../../../components/result/bandScaleDrawing';
 import { formatCompact } from '../../../core/formatNumber';
-import { createIndexes } from '../../../core/math';
-import { colors } from '../../../theme';
 import type { ResultContent } from '../../../types/records';
 import type { VectorDrawing } from '../../../types/result';
 import { BLINK_RATE_METHOD } from '../core/blinkMethod';
@@ -26,48 +25,23 @@ const ACTIVITY_PHRASES = {
   reading: 'while reading',
 };
 
-const SCALE = { left: 24, width: 252, y: 44, intervalCount: 4 };
-
 function createScaleDrawing(
   blinksPerMinute: number,
   norm: BlinkNorm,
 ): VectorDrawing {
-  const maxPerMinute = 40 * Math.max(1, Math.ceil(blinksPerMinute / 40));
-  const getX = (rate: number): number =>
-    SCALE.left + (SCALE.width * rate) / maxPerMinute;
-  const createBar = (from: number, to: number): string =>
-    `M${getX(from)} ${SCALE.y - 5}H${getX(to)}v10H${getX(from)}z`;
-  const markerX = getX(blinksPerMinute);
-  return {
-    caption: `The gold band is the adult range, ${formatNormRange(norm)} per minute`,
-    width: 300,
-    height: 78,
-    backgroundColor: colors.surface,
-    paths: [
-      { d: createBar(0, maxPerMinute), fill: colors.border },
-      { d: createBar(norm.minPerMinute, norm.maxPerMinute), fill: colors.gold },
-      { d: `M${markerX} 28v24`, stroke: colors.espresso, strokeWidth: 3 },
+  const end = 40 * Math.max(1, Math.ceil(blinksPerMinute / 40));
+  return createBandScaleDrawing({
+    caption: `The green band is the adult range, ${formatNormRange(norm)} per minute`,
+    start: 0,
+    bands: [
+      { end: norm.minPerMinute, label: '', kind: 'neutral' },
+      { end: norm.maxPerMinute, label: 'Range', kind: 'success' },
+      { end, label: '', kind: 'neutral' },
     ],
-    labels: [
-      {
-        text: formatCompact(blinksPerMinute),
-        x: markerX,
-        y: 16,
-        size: 14,
-        color: colors.text,
-      },
-      ...createIndexes(SCALE.intervalCount + 1).map(index => {
-        const rate = (index * maxPerMinute) / SCALE.intervalCount;
-        return {
-          text: String(rate),
-          x: getX(rate),
-          y: 64,
-          size: 11,
-          color: colors.secondary,
-        };
-      }),
-    ],
-  };
+    value: blinksPerMinute,
+    valueLabel: formatCompact(blinksPerMinute),
+    ticks: [norm.minPerMinute, norm.maxPerMinute, end],
+  });
 }
 
 export function createBlinkResult(

@@ -1,3 +1,5 @@
+import { roundAwayFromZero } from '../../../core/roundAwayFromZero';
+
 export const THICKNESS_RANGE_UM = { min: 445, max: 645 };
 export const PRESSURE_RANGE_MMHG = { min: 5, max: 60 };
 
@@ -21,11 +23,6 @@ interface CorrectionMethod {
   formula: string;
   referenceUm: number;
   calculateCorrectionMmHg: (thicknessUm: number) => number;
-}
-
-/** `Math.round(-3.5)` is −3, and the chart has −4 at 595 µm. Never returns −0. */
-function roundAwayFromZero(value: number): number {
-  return Math.sign(value) * Math.round(Math.abs(value)) + 0;
 }
 
 export const CORRECTION_METHODS: Record<CorrectionMethodId, CorrectionMethod> =

@@ -7,6 +7,7 @@ import {
 import { createLevelDrawing } from '../../../components/result/createLevelDrawing';
 import { DataTableView } from '../../../components/ui/DataTableView';
 import { requireDefined } from '../../../core/requireDefined';
+import { formatResultTitle } from '../../../core/resultTitle';
 import type { ResultSummary } from '../../../types/result';
 import {
   ANGLE_GRADE_NUMBERS,
@@ -20,7 +21,6 @@ import {
   VAN_HERICK_TABLE,
 } from '../core/methods';
 import { ShafferPicture, VanHerickPicture } from './AnglePictures';
-import { appendEye } from './optionalEye';
 
 /** Each choice stands for an interval, and carries one ratio inside it. */
 const DEPTH_CHOICES = [
@@ -105,7 +105,7 @@ export default createCalculatorScreen({
       );
       return {
         summary: createGradeSummary(
-          appendEye('Shaffer', eye),
+          formatResultTitle('Shaffer', eye),
           requireDefined(grade, 'shafferGrade'),
         ),
       };
@@ -115,7 +115,7 @@ export default createCalculatorScreen({
     );
     return {
       summary: {
-        ...createGradeSummary(appendEye('Van Herick', eye), grade),
+        ...createGradeSummary(formatResultTitle('Van Herick', eye), grade),
         warnings: needsGonioscopy
           ? ['On this scale, grade 2 or less calls for gonioscopy.']
           : [],

@@ -1,13 +1,16 @@
 import { createCalculatorScreen } from '../../../components/calculator/CalculatorScreen';
+import { makeOptional } from '../../../components/calculator/field';
 import {
   createCheckboxField,
   createNumberField,
+  EYE_FIELD,
 } from '../../../components/calculator/fields';
 import {
   formatCompact,
   formatDecimal,
   formatSigned,
 } from '../../../core/formatNumber';
+import { formatResultTitle } from '../../../core/resultTitle';
 import { CORRECTION_VALIDITY, IOP_CORRECTION_METHOD } from '../core/methods';
 import {
   CORRECTION_METHOD_IDS,
@@ -17,12 +20,11 @@ import {
   PRESSURE_RANGE_MMHG,
   THICKNESS_RANGE_UM,
 } from '../core/thicknessCorrection';
-import { appendEye, OPTIONAL_EYE_FIELD } from './optionalEye';
 
 export default createCalculatorScreen({
   method: IOP_CORRECTION_METHOD,
   fields: {
-    eye: OPTIONAL_EYE_FIELD,
+    eye: makeOptional(EYE_FIELD),
     measuredMmHg: createNumberField({
       label: 'Pressure',
       unit: 'mmHg',
@@ -60,7 +62,7 @@ export default createCalculatorScreen({
     ];
     return {
       summary: {
-        title: appendEye('Measured pressure', eye),
+        title: formatResultTitle('Measured pressure', eye),
         value: formatCompact(inputs.measuredMmHg),
         unit: 'mmHg',
         description: `${CORRECTION_VALIDITY} Adjusted for ${formatCompact(inputs.cornealThicknessUm)} µm:`,

@@ -1,10 +1,13 @@
 import { createCalculatorScreen } from '../../../components/calculator/CalculatorScreen';
+import { makeOptional } from '../../../components/calculator/field';
 import {
   createChoiceField,
   createNumberField,
+  EYE_FIELD,
 } from '../../../components/calculator/fields';
 import { DataTableView } from '../../../components/ui/DataTableView';
 import { formatDecimal } from '../../../core/formatNumber';
+import { formatResultTitle } from '../../../core/resultTitle';
 import { SCHIOTZ_LIMITS, SCHIOTZ_METHOD, SCHIOTZ_TABLE } from '../core/methods';
 import {
   convertSchiotzReading,
@@ -12,7 +15,6 @@ import {
   SCALE_READING_RANGE,
   SCHIOTZ_ROWS,
 } from '../core/schiotz';
-import { appendEye, OPTIONAL_EYE_FIELD } from './optionalEye';
 
 const { min, max, step } = SCALE_READING_RANGE;
 const READING_RANGE_TEXT = `${min} to ${max}, in steps of ${step}`;
@@ -21,7 +23,7 @@ const HEAVIEST_LOAD_G = Math.max(...PLUNGER_LOADS_G);
 export default createCalculatorScreen({
   method: SCHIOTZ_METHOD,
   fields: {
-    eye: OPTIONAL_EYE_FIELD,
+    eye: makeOptional(EYE_FIELD),
     plungerLoadG: createChoiceField({
       label: 'Total plunger load',
       options: PLUNGER_LOADS_G.map(loadG => ({
@@ -50,7 +52,7 @@ export default createCalculatorScreen({
       loadG < HEAVIEST_LOAD_G ? 'a heavier load' : 'another tonometer';
     return {
       summary: {
-        title: appendEye('Pressure', eye),
+        title: formatResultTitle('Pressure', eye),
         value: isTabulated ? formatDecimal(result.pressureMmHg, 1) : 'Below 4',
         unit: 'mmHg',
         warnings:

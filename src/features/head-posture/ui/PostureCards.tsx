@@ -26,7 +26,7 @@ import {
 } from './useHeading';
 
 const ALIGNMENT_MESSAGE =
-  'Hold the device parallel to the face, with the white line through both pupils.';
+  'Hold parallel to the face, with the white line through both pupils.';
 
 const MESSAGES: Record<HeadingState['status'], string> = {
   tracking: ALIGNMENT_MESSAGE,

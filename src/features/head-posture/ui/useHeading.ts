@@ -1,6 +1,6 @@
 import { useState, useSyncExternalStore } from 'react';
 
-import { roundAngleDeg } from '../../../core/deviceTilt';
+import { roundAwayFromZero } from '../../../core/roundAwayFromZero';
 import {
   createObservableValue,
   type ObservableValue,
@@ -51,7 +51,7 @@ export function useRoundedHeadingDeg(heading: HeadingSource): number | null {
   return useSyncExternalStore(heading.subscribe, () => {
     const state = heading.get();
     return state.status === 'tracking' && state.previous
-      ? roundAngleDeg(state.headingDeg)
+      ? roundAwayFromZero(state.headingDeg)
       : null;
   });
 }

@@ -3,6 +3,7 @@ import { Circle, G, Path } from 'react-native-svg';
 
 import { Illustration } from '../../../components/ui/Illustration';
 import { createIndexes } from '../../../core/math';
+import { createEllipsePath } from '../../../core/shapePath';
 import { colors } from '../../../theme';
 import type { Eye } from '../../../types/records';
 import type { DrusenSize } from '../core/amd';
@@ -14,16 +15,10 @@ export type LateSigns = 'none' | 'atrophy' | 'neovascular' | 'both';
 
 type Spot = readonly [x: number, y: number];
 
-const SIZE = { width: 80, height: 80, maxWidth: 76 };
+const SIZE = { width: 80, height: 80, maxWidth: 64 };
 
 function createDots(spots: readonly Spot[], radius: number): string {
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return spots
-    .map(
-      ([x, y]) =>
-        `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`,
-    )
-    .join('');
+  return spots.map(([x, y]) => createEllipsePath(x, y, radius)).join('');
 }
 
 // prettier-ignore
@@ -151,7 +146,7 @@ export function MaculaPicture({
   lateSigns = 'none',
 }: MaculaPictureProps): ReactElement {
   return (
-    <Illustration label="Macula" {...SIZE} maxWidth={60}>
+    <Illustration label="Macula" {...SIZE}>
       <Circle cx={40} cy={40} r={39} fill={FUNDUS_PALETTE.retina} />
       <Circle cx={40} cy={40} r={22} fill={FUNDUS_PALETTE.macula} />
       <Circle cx={40} cy={40} r={7} fill={FUNDUS_PALETTE.fovea} />

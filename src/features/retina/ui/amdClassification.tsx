@@ -6,13 +6,13 @@ import {
 import { createLevelDrawing } from '../../../components/result/createLevelDrawing';
 import { DataTableView } from '../../../components/ui/DataTableView';
 import { listOptions } from '../../../components/ui/option';
-import { EYE_LABELS } from '../../../core/eye';
+import { formatResultTitle } from '../../../core/resultTitle';
 import { AMD_LEVEL_IDS, AMD_LEVELS, classifyAmd } from '../core/amd';
 import { AMD_METHOD, AMD_SCOPE, AMD_TABLE } from '../core/methods';
 import { MaculaPicture, type LateSigns } from './FundusPictures';
 
 const DRUSEN_OPTIONS = [
-  { value: 'none', label: 'None' },
+  { value: 'none', label: 'None', description: 'No drusen' },
   { value: 'small', label: 'Small', description: '63 µm or less' },
   { value: 'medium', label: 'Medium', description: 'Over 63, up to 125 µm' },
   { value: 'large', label: 'Large', description: 'Over 125 µm' },
@@ -76,7 +76,7 @@ export default createCalculatorScreen({
     if (level === null) {
       return {
         summary: {
-          title: `Beckman level · ${EYE_LABELS[eye]}`,
+          title: formatResultTitle('Beckman level', eye),
           value: 'Not classified',
           description:
             'A pigmentary abnormality without medium or large drusen fits no level of this classification.',
@@ -87,14 +87,14 @@ export default createCalculatorScreen({
     const levelIndex = AMD_LEVEL_IDS.indexOf(level);
     return {
       summary: {
-        title: `Findings fit · ${EYE_LABELS[eye]}`,
+        title: formatResultTitle('Findings fit', eye),
         value: AMD_LEVELS[level].name,
         description: AMD_LEVELS[level].findings,
         drawings: [
           createLevelDrawing(
             SCALE_LABELS,
             levelIndex,
-            `Level ${levelIndex + 1} of the classification’s five`,
+            `Level ${levelIndex + 1} of 5`,
           ),
         ],
         notes: [AMD_SCOPE],

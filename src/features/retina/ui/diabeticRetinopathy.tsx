@@ -4,12 +4,12 @@ import {
   createChoiceField,
   EYE_FIELD,
 } from '../../../components/calculator/fields';
+import { createPictureField } from '../../../components/calculator/pictureField';
 import { createLevelDrawing } from '../../../components/result/createLevelDrawing';
 import { DataTableView } from '../../../components/ui/DataTableView';
 import { listOptions } from '../../../components/ui/option';
-import { EYE_LABELS } from '../../../core/eye';
+import { formatResultTitle } from '../../../core/resultTitle';
 import { createIndexes } from '../../../core/math';
-import type { Eye } from '../../../types/records';
 import {
   classifyRetinopathy,
   listSevereCriteriaMet,
@@ -35,30 +35,18 @@ const FINDING_OPTIONS = listOptions<RetinopathyFinding>({
 
 const SCALE_LABELS = ['None', 'Mild', 'Moderate', 'Severe', 'PDR'];
 
-function createFindingField(eye: Eye): Field<RetinopathyFinding> {
-  return createChoiceField({
-    label: 'Most severe finding',
-    appearance: 'cards',
-    columnCount: 2,
-    options: FINDING_OPTIONS.map(option => ({
-      ...option,
-      picture: <FundusPicture finding={option.value} eye={eye} />,
-    })),
-  });
-}
-
-const FINDING_FIELDS = {
-  right: createFindingField('right'),
-  left: createFindingField('left'),
-};
-
-const FINDING_FIELD: Field<RetinopathyFinding> = {
-  ...FINDING_FIELDS.right,
-  renderInput: props =>
-    FINDING_FIELDS[props.texts.eye === 'left' ? 'left' : 'right'].renderInput(
-      props,
-    ),
-};
+const FINDING_FIELD = createPictureField({
+  label: 'Most severe finding',
+  question: 'Which is the most severe finding?',
+  options: FINDING_OPTIONS,
+  columnCount: 1,
+  renderPicture: ({ value }, texts) => (
+    <FundusPicture
+      finding={value}
+      eye={texts.eye === 'left' ? 'left' : 'right'}
+    />
+  ),
+});
 
 function createQuadrantField(
   label: string,
@@ -114,7 +102,7 @@ export default createCalculatorScreen({
     const levelIndex = RETINOPATHY_LEVEL_IDS.indexOf(level);
     return {
       summary: {
-        title: `Findings fit · ${EYE_LABELS[eye]}`,
+        title: formatResultTitle('Findings fit', eye),
         value: name,
         description:
           level === 'severe'
@@ -124,7 +112,7 @@ export default createCalculatorScreen({
           createLevelDrawing(
             SCALE_LABELS,
             levelIndex,
-            `Level ${levelIndex + 1} of the scale’s five`,
+            `Level ${levelIndex + 1} of 5`,
           ),
         ],
         notes: ['Macular oedema is graded separately.'],

@@ -1,46 +1,14 @@
 import {
   calculateAxisDifferenceDeg,
   convertToDegrees,
-  convertToRadians,
 } from '../../../core/angles';
 import { createIndexes, type Point } from '../../../core/math';
+import { createMeridianPath } from '../../../core/meridianPath';
 
 export const LABELED_AXES_DEG = [0, 30, 60, 90, 120, 150, 180];
 
 /** Nearer the centre than this, a small movement of the finger is a large angle. */
 const MIN_DRAG_RADIUS = 24;
-
-/** `angleDeg` is anticlockwise from the right; y grows downwards. */
-export function calculateDialPoint(
-  center: Point,
-  radius: number,
-  angleDeg: number,
-): Point {
-  const angleRad = convertToRadians(angleDeg);
-  return {
-    x: center.x + radius * Math.cos(angleRad),
-    y: center.y - radius * Math.sin(angleRad),
-  };
-}
-
-function createRadialPath(
-  center: Point,
-  radii: readonly [number, number],
-  angleDeg: number,
-): string {
-  const points = radii
-    .map(radius => calculateDialPoint(center, radius, angleDeg))
-    .map(({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`);
-  return `M${points.join('L')}`;
-}
-
-export function createDiameterPath(
-  center: Point,
-  radius: number,
-  angleDeg: number,
-): string {
-  return createRadialPath(center, [-radius, radius], angleDeg);
-}
 
 /** Ticks around the whole circle, from `radius` inwards. */
 export function createTickPath(
@@ -50,7 +18,7 @@ export function createTickPath(
 ): string {
   return createIndexes(360 / stepDeg)
     .map(index =>
-      createRadialPath(center, [radius - length, radius], index * stepDeg),
+      createMeridianPath(center, index * stepDeg, radius, radius - length),
     )
     .join('');
 }

@@ -4,7 +4,7 @@ import { LiveReadout } from '../../../components/motion/LiveReadout';
 import { MotionCard } from '../../../components/motion/MotionCard';
 import { Banner } from '../../../components/ui/Banner';
 import { formatAxis } from '../../../core/angles';
-import { roundAngleDeg } from '../../../core/deviceTilt';
+import { roundAwayFromZero } from '../../../core/roundAwayFromZero';
 import { formatSigned } from '../../../core/formatNumber';
 import {
   useRoundedTiltDeg,
@@ -64,7 +64,7 @@ export function AlignmentCard({
   const { frame } = freezer;
   const liveStatus = useTiltStatus(tilt);
   const liveRollDeg = useRoundedTiltDeg(tilt, 'rollDeg');
-  const rollDeg = frame ? roundAngleDeg(frame.rollDeg) : liveRollDeg;
+  const rollDeg = frame ? roundAwayFromZero(frame.rollDeg) : liveRollDeg;
   const measuredAxisDeg =
     rollDeg === null ? null : calculateMeasuredAxisDeg(lineAngleDeg, rollDeg);
   const axes =

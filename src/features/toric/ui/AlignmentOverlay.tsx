@@ -16,13 +16,13 @@ import Svg, {
 import { GuidePath } from '../../../components/motion/GuidePath';
 import { LevelLayer } from '../../../components/motion/LevelLayer';
 import { clamp, type Point, type Size } from '../../../core/math';
+import {
+  calculateMeridianPoint,
+  createMeridianPath,
+} from '../../../core/meridianPath';
 import type { TiltSource } from '../../../hooks/useDeviceTilt';
 import { colors } from '../../../theme';
-import {
-  calculateDialPoint,
-  calculateDragAngleDeg,
-  createDiameterPath,
-} from '../core/dialGeometry';
+import { calculateDragAngleDeg } from '../core/dialGeometry';
 import { LABEL_BAND_WIDTH, MAJOR_TICK_LENGTH, Protractor } from './Protractor';
 import type { FrozenFrame } from './useFrozenFrame';
 
@@ -169,10 +169,10 @@ export function AlignmentOverlay({
         </LevelLayer>
         <Svg {...size} testID="reading-line" style={StyleSheet.absoluteFill}>
           <GuidePath
-            d={createDiameterPath(center, lineRadius - 12, lineAngleDeg)}
+            d={createMeridianPath(center, lineAngleDeg, lineRadius - 12)}
           />
           {[lineAngleDeg, lineAngleDeg + 180].map((angleDeg, index) => {
-            const { x, y } = calculateDialPoint(
+            const { x, y } = calculateMeridianPoint(
               center,
               lineRadius - 7,
               angleDeg,

@@ -5,9 +5,9 @@ import { LevelLayer } from '../../../components/motion/LevelLayer';
 import { MotionCard } from '../../../components/motion/MotionCard';
 
 import type { Size } from '../../../core/math';
+import { createMeridianPath } from '../../../core/meridianPath';
 import { useTiltStatus, type TiltSource } from '../../../hooks/useDeviceTilt';
 import { colors } from '../../../theme';
-import { createDiameterPath } from '../core/dialGeometry';
 
 export function HeadLevelOverlay({
   tilt,
@@ -24,9 +24,9 @@ export function HeadLevelOverlay({
       center={{ x: width / 2, y: height / 2 }}
       radius={radius}
     >
-      <GuidePath d={createDiameterPath(layerCenter, radius / 2, 90)} isDashed />
+      <GuidePath d={createMeridianPath(layerCenter, 90, radius / 2)} isDashed />
       <GuidePath
-        d={createDiameterPath(layerCenter, radius - 16, 0)}
+        d={createMeridianPath(layerCenter, 0, radius - 16)}
         color={colors.gold}
         width={2}
       />

@@ -3,13 +3,12 @@ import { Path } from 'react-native-svg';
 
 import { GuidePath } from '../../../components/motion/GuidePath';
 import { DiagramText } from '../../../components/ui/DiagramText';
-import { colors, fonts } from '../../../theme';
 import {
-  calculateDialPoint,
-  createDiameterPath,
-  createTickPath,
-  LABELED_AXES_DEG,
-} from '../core/dialGeometry';
+  calculateMeridianPoint,
+  createMeridianPath,
+} from '../../../core/meridianPath';
+import { colors, fonts } from '../../../theme';
+import { createTickPath, LABELED_AXES_DEG } from '../core/dialGeometry';
 
 /** The band outside the ticks that holds the numbers. */
 export const LABEL_BAND_WIDTH = 30;
@@ -43,7 +42,11 @@ export const Protractor = memo(function LevelProtractor({
         strokeWidth={1.5}
       />
       {LABELED_AXES_DEG.map(axisDeg => {
-        const { x, y } = calculateDialPoint(center, scaleRadius + 15, axisDeg);
+        const { x, y } = calculateMeridianPoint(
+          center,
+          scaleRadius + 15,
+          axisDeg,
+        );
         return (
           <DiagramText
             key={axisDeg}
@@ -57,13 +60,13 @@ export const Protractor = memo(function LevelProtractor({
         );
       })}
       <GuidePath
-        d={createDiameterPath(center, lineRadius, 0)}
+        d={createMeridianPath(center, 0, lineRadius)}
         width={0.8}
         isDashed
       />
       {targetAxisDeg !== null && (
         <GuidePath
-          d={createDiameterPath(center, lineRadius, targetAxisDeg)}
+          d={createMeridianPath(center, targetAxisDeg, lineRadius)}
           color={colors.gold}
           width={2.5}
         />

@@ -62,6 +62,14 @@ async function openAlignment(params = RIGHT_EYE_PARAMS, services = undefined) {
   return context;
 }
 
+/** Makes the next capture wait until the returned function is called. */
+function deferCapture({ camera }) {
+  const { capture } = camera;
+  let resolveCapture;
+  camera.capture = () => new Promise(resolve => (resolveCapture = resolve));
+  return () => resolveCapture(capture());
+}
+
 function expectReadings(...labels) {
   labels.forEach(label =>
     expect(screen.getByLabelText(label)).toBeOnTheScreen(),
@@ -221,16 +229,25 @@ describe('a frozen frame', () => {
 
   it('is refused and deleted if the device moves during the exposure', async () => {
     const { services, device, moveTo } = await openAlignment();
-    const { capture } = services.camera;
-    let finishCapture;
-    services.camera.capture = () =>
-      new Promise(resolve => (finishCapture = () => resolve(capture())));
+    const finishCapture = deferCapture(services);
     await press('Freeze');
     moveTo({ rollDeg: 10 });
     finishCapture();
     await flushPromises();
 
     expect(screen.getByText(/The device moved/)).toBeOnTheScreen();
+    expect(device.temporaryUris.size).toBe(0);
+  });
+
+  it('is discarded if the eye changes during the capture', async () => {
+    const { services, device } = await openAlignment();
+    const finishCapture = deferCapture(services);
+    await press('Freeze');
+    await choose('Left');
+    finishCapture();
+    await flushPromises();
+
+    expect(screen.queryByTestId('frozen-frame')).toBeNull();
     expect(device.temporaryUris.size).toBe(0);
   });
 

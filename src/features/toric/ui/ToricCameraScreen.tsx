@@ -6,7 +6,7 @@ import { createManualEntryAction } from '../../../components/motion/MotionCard';
 import { SaveResultDialog } from '../../../components/result/SaveResultDialog';
 import { Button } from '../../../components/ui/Button';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
-import { roundAngleDeg } from '../../../core/deviceTilt';
+import { roundAwayFromZero } from '../../../core/roundAwayFromZero';
 import type { Size } from '../../../core/math';
 import { useDeviceTilt } from '../../../hooks/useDeviceTilt';
 import type { ResultDraft, ToricMeasurement } from '../../../types/records';
@@ -52,11 +52,11 @@ export function ToricCameraScreen({
   const [draft, setDraft] = useState<ResultDraft | null>(null);
   const [savedFrameUri, setSavedFrameUri] = useState<string>();
   const [zoomFactor, setZoomFactor] = useState(1);
-  const camera = useCamera('back', { zoomFactor });
+  const isLeveling = isHeadLevelChecked === null;
+  const camera = useCamera('back', { zoomFactor: isLeveling ? 1 : zoomFactor });
   const tilt = useDeviceTilt(MAX_PITCH_DEG, camera.problem === null);
   const freezer = useFrozenFrame(camera, tilt);
   const { frame } = freezer;
-  const isLeveling = isHeadLevelChecked === null;
 
   function changeSetup(changes: Partial<ToricSetup>): void {
     const switchesEye = isEyeSwitch(setup, changes);
@@ -87,7 +87,9 @@ export function ToricCameraScreen({
           caption: 'Snap',
           icon: 'locate-outline',
           onPress: () =>
-            setLineAngleDeg(targetAxisDeg - roundAngleDeg(frame?.rollDeg ?? 0)),
+            setLineAngleDeg(
+              targetAxisDeg - roundAwayFromZero(frame?.rollDeg ?? 0),
+            ),
         }
       : null;
 
@@ -130,6 +132,11 @@ export function ToricCameraScreen({
         title={tool.title}
         method={TORIC_ALIGNMENT_METHOD}
         camera={camera}
+        onBack={
+          isLeveling || frame || camera.problem
+            ? undefined
+            : () => setIsHeadLevelChecked(null)
+        }
         fallback={
           <Button
             variant="secondary"

@@ -1,15 +1,15 @@
 import { formatAxis } from '../../../core/angles';
 import { EYE_LABELS } from '../../../core/eye';
 import { formatSigned } from '../../../core/formatNumber';
+import {
+  calculateMeridianPoint,
+  createMeridianPath,
+} from '../../../core/meridianPath';
+import { formatResultTitle } from '../../../core/resultTitle';
 import { colors } from '../../../theme';
 import type { ResultDraft, ToricMeasurement } from '../../../types/records';
 import type { VectorDrawing } from '../../../types/result';
-import {
-  calculateDialPoint,
-  createDiameterPath,
-  createTickPath,
-  LABELED_AXES_DEG,
-} from '../core/dialGeometry';
+import { createTickPath, LABELED_AXES_DEG } from '../core/dialGeometry';
 import {
   calculateMisalignmentDeg,
   describePosition,
@@ -49,18 +49,18 @@ function createAxisDrawing({
         strokeWidth: 0.8,
       },
       {
-        d: createDiameterPath(CENTER, RADIUS - 12, targetAxisDeg),
+        d: createMeridianPath(CENTER, targetAxisDeg, RADIUS - 12),
         stroke: colors.gold,
         strokeWidth: 3,
       },
       {
-        d: createDiameterPath(CENTER, RADIUS - 12, measuredAxisDeg),
+        d: createMeridianPath(CENTER, measuredAxisDeg, RADIUS - 12),
         stroke: colors.page,
         strokeWidth: 1.2,
       },
     ],
     labels: LABELED_AXES_DEG.map(axisDeg => ({
-      ...calculateDialPoint(CENTER, RADIUS + 14, axisDeg),
+      ...calculateMeridianPoint(CENTER, RADIUS + 14, axisDeg),
       text: String(axisDeg),
       size: 11,
       color: colors.page,
@@ -95,7 +95,7 @@ export function createToricDraft(
       { label: 'Read from', value: SOURCE_LABELS[source] },
     ],
     outputs: {
-      title: `${STAGE_LABELS[stage]} axis · ${EYE_LABELS[eye]}`,
+      title: formatResultTitle(`${STAGE_LABELS[stage]} axis`, eye),
       value: formatAxis(measuredAxisDeg),
       description: describePosition(stage, measurement),
       readings: isManual ? [target, difference] : [target, roll, difference],

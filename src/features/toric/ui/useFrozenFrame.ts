@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { CameraSession } from '../../../components/camera/useCamera';
 import { useTemporaryFiles } from '../../../components/camera/useTemporaryFiles';
@@ -52,13 +52,21 @@ export function useFrozenFrame(
   const [frame, setFrame] = useState<FrozenFrame | null>(null);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
 
+  const releaseCountRef = useRef(0);
+
   const capture = useAsyncAction(async () => {
+    const releaseCount = releaseCountRef.current;
     setFailureMessage(null);
     const recording = recordRolls(tilt);
     const photo = await camera.capturePhoto().catch(() => null);
     recording.stop();
     if (!photo) {
       setFailureMessage('Could not take the picture. Try again.');
+      return;
+    }
+    // The eye was changed during the capture, so the photo shows the other one.
+    if (releaseCount !== releaseCountRef.current) {
+      temporaryFiles.discard(photo.uri);
       return;
     }
     const rollDeg = calculateFrameRollDeg(recording.rollsDeg);
@@ -77,6 +85,7 @@ export function useFrozenFrame(
     failureMessage,
     freeze: capture.run,
     release() {
+      releaseCountRef.current += 1;
       if (frame) {
         temporaryFiles.discard(frame.uri);
       }

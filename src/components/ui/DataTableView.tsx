@@ -16,6 +16,8 @@ const CELL_PADDING_DP = 6;
 /** A longer cell is prose, which wraps at this width. */
 const MAX_LINE_CHARACTER_COUNT = 14;
 
+const MAX_STACKED_ROW_COUNT = 10;
+
 /** The narrowest each column can be without breaking a word or a short value. */
 function calculateColumnWidths(
   { columns, rows }: DataTable,
@@ -132,7 +134,7 @@ function GridRows({
   );
 }
 
-/** A table that does not fit stacks each row if it holds prose, and otherwise scrolls sideways. */
+/** A table that does not fit stacks each row; only a long table of short values scrolls sideways. */
 export function DataTableView({ table }: { table: DataTable }): ReactElement {
   const { fontScale, width: windowWidth } = useWindowLayout();
   const [size, handleLayout] = useLayoutSize();
@@ -145,7 +147,7 @@ export function DataTableView({ table }: { table: DataTable }): ReactElement {
     if (!overflows) {
       return gridRows;
     }
-    return hasProse(table) ? (
+    return hasProse(table) || table.rows.length <= MAX_STACKED_ROW_COUNT ? (
       <StackedRows table={table} />
     ) : (
       <ScrollView horizontal persistentScrollbar>

@@ -48,11 +48,10 @@ export const CATARACT_TOOLS: readonly ToolDefinition[] = [
       'A-constant',
       'axial length',
     ],
-    // Rays through a lens to their focus.
+    // A lens beside bars of unequal length.
     icon: {
-      strokePath:
-        'M9 3c3.5 5 3.5 13 0 18C5.5 16 5.5 8 9 3ZM2 8h4.7M2 16h4.7M11.3 8 21 12l-9.7 4',
-      fillPath: 'M19.4 12a1.6 1.6 0 1 0 3.2 0a1.6 1.6 0 1 0-3.2 0Z',
+      strokePath: 'M6.5 3c4.5 5 4.5 13 0 18C2 16 2 8 6.5 3Z',
+      fillPath: 'M13 5.5h7v3h-7ZM13 10.5h9v3h-9ZM13 15.5h5.5v3H13Z',
     },
     loadScreen: () => import('./ui/iolPowerComparison'),
   },
@@ -75,11 +74,10 @@ export const CATARACT_TOOLS: readonly ToolDefinition[] = [
       'Wilson',
       'undercorrection',
     ],
-    // A small eye inside the one that it grows into.
+    // A small implant beside a height scale.
     icon: {
       strokePath:
-        'M3 12a9 9 0 1 0 18 0a9 9 0 1 0-18 0M3 12a5 5 0 1 0 10 0a5 5 0 1 0-10 0M15.5 12h3M17 10.2l1.7 1.8-1.7 1.8',
-      fillPath: 'M6.5 9c1.6 1.7 1.6 4.3 0 6c-1.6-1.7-1.6-4.3 0-6Z',
+        'M5 14a3.5 3.5 0 1 0 7 0a3.5 3.5 0 1 0-7 0M5 14c-1-4.5 1.5-7.5 6.5-7M12 14c1 4.5-1.5 7.5-6.5 7M21 3v18M17 3h4M18.5 7.5H21M17 12h4M18.5 16.5H21M17 21h4',
     },
     loadScreen: () => import('./ui/pediatricIol'),
   },

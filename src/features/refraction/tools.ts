@@ -70,7 +70,7 @@ export const REFRACTION_TOOLS: readonly ToolDefinition[] = [
     id: 'prescription-converter',
     title: 'Transpose and vertex',
     shortTitle: 'Transpose',
-    summary: 'Cylinder form and contact lens power',
+    summary: 'Cylinder form and contact lens',
     category: 'refraction',
     kind: 'calculator',
     subspecialties: ['general', 'cornea'],

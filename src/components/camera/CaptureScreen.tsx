@@ -8,7 +8,6 @@ import {
   getPhotoRect,
   locateGuideInPhoto,
 } from '../../core/photoGeometry';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { usePreference } from '../../hooks/usePreference';
@@ -69,8 +68,6 @@ export function CaptureScreen({
   const { position, isFlashOn } = settings;
   const camera = useCamera(position);
   const [viewSize, handleLayout] = useLayoutSize();
-  const { onBack } = frameProps;
-  useAndroidBack(onBack !== undefined, () => onBack?.());
 
   const capture = useAsyncAction(async () => {
     const capturedAtMs = Date.now();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import { colors } from '../../theme';
 import type { PixelRect } from '../../types/photo';
@@ -27,13 +27,11 @@ export function CornerGuides({
     createCorner(x, y + height, 1, -1),
     createCorner(x + width, y + height, -1, -1),
   ].join('');
+  // The dark outline keeps the gold visible on skin.
   return (
-    <Path
-      d={path}
-      fill="none"
-      stroke={colors.gold}
-      strokeWidth={3}
-      strokeLinecap="round"
-    />
+    <G fill="none" strokeLinecap="round">
+      <Path d={path} stroke={colors.scrim} strokeWidth={5} />
+      <Path d={path} stroke={colors.gold} strokeWidth={3} />
+    </G>
   );
 }

@@ -8,7 +8,6 @@ import {
   type MarkingStep,
 } from '../../core/pointMarking';
 import { requireDefined } from '../../core/requireDefined';
-import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useKeepAwake } from '../../hooks/useDisplayHolds';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { Photo, PixelPoint, PixelRect } from '../../types/photo';
@@ -82,7 +81,6 @@ export function PointMarkingScreen<Step extends MarkingStep>({
     setPoints({ ...points, [step.id]: clampToPhoto(point, photo) });
   }
 
-  useAndroidBack(true, goBack);
   useKeepAwake(true);
 
   const editorProps = { activePoint, onChange: setActivePoint };

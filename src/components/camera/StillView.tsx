@@ -99,7 +99,13 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   photo: { position: 'absolute' },
-  line: { position: 'absolute', height: 1, backgroundColor: colors.gold },
+  // The dark edge shows on skin and sclera, the white on iris.
+  line: {
+    position: 'absolute',
+    height: 1,
+    backgroundColor: colors.page,
+    boxShadow: `0 0 0 0.5px ${colors.scrim}`,
+  },
   dot: {
     position: 'absolute',
     width: DOT_SIZE,

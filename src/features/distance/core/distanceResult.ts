@@ -26,7 +26,7 @@ export function summarizeEstimate(
     ...summarizeDistance(distanceMm, unit),
     description: `± ${formatDistance(uncertaintyMm, unit)}, from the camera to the eyes`,
     warnings: usesAverageSeparation
-      ? ['The adult average overstates the distance to a child.']
+      ? ['For a child, the average reads too far.']
       : undefined,
   };
 }

@@ -55,7 +55,7 @@ export function DistanceFlow({
             instruction={
               isRecalibrating
                 ? 'To calibrate, first measure from the camera to the eyes with a tape.'
-                : 'Hold the device where it will be for the test. The patient faces the camera.'
+                : 'Hold the device where it will be for the test. Centre the face, looking at the camera.'
             }
           />
         }

@@ -4,11 +4,13 @@ import { PendingResultCard } from '../../../components/calculator/PendingResultC
 import type { Capture } from '../../../components/camera/CaptureScreen';
 import { ReferenceField } from '../../../components/camera/ReferenceField';
 import { ResultView } from '../../../components/result/ResultView';
+import { Banner } from '../../../components/ui/Banner';
 import { Button, type ButtonProps } from '../../../components/ui/Button';
 import { listOptions } from '../../../components/ui/option';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { ADULT_INTERPUPILLARY_DISTANCE_MM } from '../../../core/cameraDistance';
 import { useDistanceUnit } from '../../../hooks/usePreference';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import type { DistanceRange } from '../../../types/distance';
 import type { DistanceReference } from '../core/distanceEstimate';
 import {
@@ -25,6 +27,8 @@ const REFERENCE_OPTIONS = listOptions<DistanceReference>({
   eyeSeparation: 'Eye separation',
   irisWidth: 'Iris width',
 });
+
+const MIN_PHOTO_FIRST_HEIGHT = 700;
 
 export interface DistanceOutputProps {
   title: string;
@@ -54,6 +58,7 @@ export function DistanceReviewScreen({
   onRecalibrate,
 }: DistanceReviewScreenProps): ReactElement {
   const unit = useDistanceUnit();
+  const { height } = useWindowLayout();
   const review = useDistanceReview(capture, focalLengthPx);
   const { face, segment, problem, measurement } = review;
   const [isMarking, setIsMarking] = useState(false);
@@ -77,20 +82,31 @@ export function DistanceReviewScreen({
       />
     );
   }
+  const picker = (
+    <FacePicker
+      capture={capture}
+      selectedFace={face}
+      onSelect={review.selectFace}
+      segment={segment}
+    />
+  );
+  // On a short screen the result takes priority, unless a face has to be tapped.
+  const isPhotoFirst =
+    height >= MIN_PHOTO_FIRST_HEIGHT || capture.faces.length > 1;
   return (
     <ReviewLayout
       title={title}
-      footer={renderActions(rangeProblem ? null : measurement, {
-        label: 'Retake',
-        onPress: onRetake,
-      })}
+      footer={
+        <>
+          {rangeProblem && <Banner kind="error" message={rangeProblem} />}
+          {renderActions(rangeProblem ? null : measurement, {
+            label: 'Retake',
+            onPress: onRetake,
+          })}
+        </>
+      }
     >
-      <FacePicker
-        capture={capture}
-        selectedFace={face}
-        onSelect={review.selectFace}
-        segment={segment}
-      />
+      {isPhotoFirst && picker}
       <SegmentedControl
         label="Measure from"
         options={REFERENCE_OPTIONS}
@@ -133,10 +149,11 @@ export function DistanceReviewScreen({
       )}
       {measurement && (
         <ResultView
-          summary={{ ...measurement.summary, alert: rangeProblem ?? undefined }}
+          summary={measurement.summary}
           method={CAMERA_DISTANCE_METHOD}
         />
       )}
+      {!isPhotoFirst && picker}
       {onRecalibrate && (
         <Button
           variant="text"

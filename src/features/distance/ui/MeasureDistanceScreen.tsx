@@ -13,7 +13,7 @@ import type { RootScreenProps } from '../../../types/routes';
 import { DistanceFlow } from './DistanceFlow';
 import { ManualDistanceForm } from './ManualDistanceForm';
 
-const APPLY_LABEL = 'Use this distance';
+const APPLY_LABEL = 'Use distance';
 
 /** Sets the testing distance of the tool that opened it, and returns there. */
 export default function MeasureDistanceScreen({

@@ -8,23 +8,17 @@ import { CAMERA_DISTANCE_METHOD } from '../core/methods';
 interface ReviewLayoutProps {
   title: string;
   footer: ReactNode;
-  onBack?: () => void;
   children: ReactNode;
 }
 
 export function ReviewLayout({
   title,
   footer,
-  onBack,
   children,
 }: ReviewLayoutProps): ReactElement {
   return (
     <Screen avoidsKeyboard>
-      <MethodHeader
-        title={title}
-        method={CAMERA_DISTANCE_METHOD}
-        onBack={onBack}
-      />
+      <MethodHeader title={title} method={CAMERA_DISTANCE_METHOD} />
       <ScrollColumn width="form">{children}</ScrollColumn>
       <FooterColumn>{footer}</FooterColumn>
     </Screen>

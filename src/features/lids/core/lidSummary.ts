@@ -52,11 +52,10 @@ function createMeasureTable(measures: LidMeasures): DataTable {
 function describeAsymmetry(rightMm: number, leftMm: number): string {
   const differenceMm = roundToTenth(rightMm) - roundToTenth(leftMm);
   if (differenceMm === 0) {
-    return 'The upper lids are level.';
+    return 'MRD1 is the same on both sides.';
   }
-  const [lowerEye, higherEye] =
-    differenceMm > 0 ? ['left', 'right'] : ['right', 'left'];
-  return `The ${lowerEye} upper lid is ${formatDecimal(Math.abs(differenceMm), 1)} mm lower than the ${higherEye}.`;
+  const side = differenceMm > 0 ? 'left' : 'right';
+  return `MRD1 is ${formatDecimal(Math.abs(differenceMm), 1)} mm less on the ${side}.`;
 }
 
 /** Leads with MRD1, which `measures` must have for at least one eye. */
@@ -73,7 +72,7 @@ export function summarizeLids(measures: LidMeasures): ResultSummary {
   }
   return {
     title: 'MRD1',
-    value: `Right ${formatMeasure(rightMm)} · Left ${formatMeasure(leftMm)}`,
+    value: `R ${formatMeasure(rightMm)} · L ${formatMeasure(leftMm)}`,
     description: describeAsymmetry(rightMm, leftMm),
     ...details,
   };

@@ -7,8 +7,10 @@ import { TestResultScreen } from '../../../components/result/TestResultScreen';
 import { Banner } from '../../../components/ui/Banner';
 import type { ButtonProps } from '../../../components/ui/Button';
 import { ListRow } from '../../../components/ui/ListRow';
+import { LoadingView } from '../../../components/ui/LoadingView';
 import { Pill } from '../../../components/ui/Pill';
 import { RowGroup } from '../../../components/ui/RowGroup';
+import { Screen } from '../../../components/ui/Screen';
 import { Section } from '../../../components/ui/Section';
 import { Typography } from '../../../components/ui/Typography';
 import { EYE_LABELS, EYES } from '../../../core/eye';
@@ -101,6 +103,14 @@ export function LidResultScreen({
   }, [imageProcessor, photo, points, temporaryFiles]);
   const [crop] = useAsyncData(cropEyes);
 
+  // A result saved before the crop exists would have no photo.
+  if (crop.status === 'loading') {
+    return (
+      <Screen>
+        <LoadingView />
+      </Screen>
+    );
+  }
   return (
     <TestResultScreen
       {...screenProps}
@@ -152,7 +162,7 @@ export function LidResultScreen({
           )}
         </RowGroup>
       </Section>
-      <Section title="Correct">
+      <Section title="Corrections">
         <RowGroup>
           <View>
             <ListRow

@@ -18,7 +18,6 @@ import {
   EMPTY_REFERENCE_ENTRY,
   parseReferenceEntry,
 } from '../../../core/referenceLength';
-import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import type { ToolDefinition } from '../../../types/tool';
 import {
   CORNEA_LABELS,
@@ -81,7 +80,6 @@ export function LidSetupScreen({
         }
       : EMPTY_REFERENCE_ENTRY,
   );
-  const { hasLargeText } = useWindowLayout();
   const field = scaleSource === 'distance' ? SEPARATION_FIELD : CORNEA_FIELD;
   const reference = parseReferenceEntry(entry, field.rule);
   const setup = testedEye &&
@@ -117,7 +115,7 @@ export function LidSetupScreen({
       >
         <OptionCards
           label="Take the scale from"
-          columnCount={hasLargeText ? 1 : SCALE_OPTIONS.length}
+          columnCount={SCALE_OPTIONS.length}
           options={SCALE_OPTIONS}
           value={scaleSource}
           onChange={newSource => {

@@ -1,9 +1,5 @@
 import { clamp, createIndexes, type Point } from '../../../core/math';
-import {
-  createRandom,
-  pickRandomItem,
-  type Random,
-} from '../../../core/random';
+import { createRandom, type Random } from '../../../core/random';
 import { requireDefined } from '../../../core/requireDefined';
 import { packDiscs, type Disc } from './packDiscs';
 import { createFigureMask, type PlateFigure } from './plateFigures';
@@ -28,6 +24,9 @@ export interface ColorPath {
   color: string;
   d: string;
 }
+
+// Local bindings spare the per-dot loops a global lookup on every call.
+const { floor, round, sin } = Math;
 
 /** Dots grow with the square root of the diameter, so a larger plate has more dots and larger ones. */
 const DOT_RADIUS_COEFFICIENT = 0.35;
@@ -56,7 +55,6 @@ function createPatchNoise(random: Random): (point: Point) => number {
       phaseRad: 2 * Math.PI * random(),
     };
   });
-  const { sin } = Math;
   const amplitude = Math.sqrt(2 / WAVE_COUNT);
   return ({ x, y }) =>
     amplitude *
@@ -80,7 +78,6 @@ export function generatePlateDots(
   const colorPairs = createColorPairs(palette);
   const isInFigure = createFigureMask(figure);
   const samplePatchNoise = createPatchNoise(random);
-  const tintIndexes = createIndexes(TINT_COUNT);
   const levelCount = LUMINANCE_FACTORS.length;
   const maxDotRadius = Math.min(
     DOT_RADIUS_COEFFICIENT * Math.sqrt(diameterDp),
@@ -95,8 +92,8 @@ export function generatePlateDots(
         PATCH_DEVIATION_LEVELS * samplePatchNoise(point) +
         DOT_NOISE_RANGE_LEVELS * (random() - 0.5);
       const pairIndex =
-        pickRandomItem(tintIndexes, random) * levelCount +
-        clamp(Math.floor(level), 0, levelCount - 1);
+        floor(TINT_COUNT * random()) * levelCount +
+        clamp(floor(level), 0, levelCount - 1);
       const pair = requireDefined(colorPairs[pairIndex], 'color pair');
       return {
         x: x + plateRadius,
@@ -109,7 +106,7 @@ export function generatePlateDots(
 }
 
 function roundCoordinate(valueDp: number): number {
-  return Math.round(valueDp * 10) / 10;
+  return round(valueDp * 10) / 10;
 }
 
 /** One path for each colour. */

@@ -5,6 +5,9 @@ export interface Disc extends Point {
   radius: number;
 }
 
+// Local bindings spare the inner loops a global lookup on every call.
+const { floor, sqrt } = Math;
+
 /** Radii as fractions of the largest, in descending order. */
 const RADIUS_FRACTIONS = [1, 0.8, 0.6, 0.42];
 
@@ -27,8 +30,8 @@ function createDiscIndex(plateRadius: number, maxRadius: number): DiscIndex {
   const cells = Array.from({ length: columnCount ** 2 }, (): Disc[] => []);
   const discs: Disc[] = [];
   const getCellIndex = ({ x, y }: Point): number =>
-    Math.floor((y + plateRadius) / cellSize + 1) * columnCount +
-    Math.floor((x + plateRadius) / cellSize + 1);
+    floor((y + plateRadius) / cellSize + 1) * columnCount +
+    floor((x + plateRadius) / cellSize + 1);
   const cellOffsets = [-columnCount, 0, columnCount].flatMap(offset => [
     offset - 1,
     offset,
@@ -83,7 +86,7 @@ function findTangentDisc(
   if (acrossSquared < 0) {
     return null;
   }
-  const across = Math.sqrt(acrossSquared);
+  const across = sqrt(acrossSquared);
   return {
     x: first.x + along * deltaX - across * deltaY,
     y: first.y + along * deltaY + across * deltaX,
@@ -127,8 +130,7 @@ export function packDiscs(
   );
   const radii = RADIUS_FRACTIONS.map(fraction => fraction * maxRadius);
   // The smallest discs are left out of the draw, because gaps supply enough of them.
-  const pickRadiusIndex = (): number =>
-    Math.floor(random() * (radii.length - 1));
+  const pickRadiusIndex = (): number => floor(random() * (radii.length - 1));
 
   function fitDisc(parent: Disc, neighbor: Disc, nearby: Disc[]): Disc | null {
     for (let index = pickRadiusIndex(); index < radii.length; index++) {
@@ -138,7 +140,7 @@ export function packDiscs(
       }
       if (
         !nearby.some(other => isOverlapping(disc, other)) &&
-        Math.sqrt(disc.x ** 2 + disc.y ** 2) + disc.radius <= plateRadius
+        sqrt(disc.x * disc.x + disc.y * disc.y) + disc.radius <= plateRadius
       ) {
         return disc;
       }

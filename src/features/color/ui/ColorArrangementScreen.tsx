@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { StimulusFrame } from '../../../components/stimulus/StimulusFrame';
-import { Banner } from '../../../components/ui/Banner';
-import { BulletList } from '../../../components/ui/BulletList';
+import { useInstructionSheet } from '../../../components/stimulus/useInstructionSheet';
+import type { Instruction } from '../../../components/tool/TestIntroScreen';
 import { Button } from '../../../components/ui/Button';
 import { Pill } from '../../../components/ui/Pill';
 import { formatCount } from '../../../core/formatNumber';
@@ -17,9 +17,23 @@ import { CapBoard } from './CapBoard';
 import { ColorTestSteps } from './ColorTestSteps';
 import { EyeGate, EyePill } from './EyeGate';
 
-const INSTRUCTIONS = [
-  'Tap the loose cap that looks most like the last cap in the tray.',
-  'Drag a cap to move it along the tray, or tap it to take it out.',
+const INSTRUCTIONS: readonly Instruction[] = [
+  {
+    icon: 'sunny-outline',
+    title: 'Check the screen',
+    subtitle: SCREEN_COLOR_NOTE,
+  },
+  {
+    icon: 'color-palette-outline',
+    title: 'Start from the fixed blue cap',
+    subtitle:
+      'The patient taps the loose cap that looks most like the last cap in the tray.',
+  },
+  {
+    icon: 'move-outline',
+    title: 'Review the order',
+    subtitle: 'Drag a cap to move it along the tray, or tap it to take it out.',
+  },
 ];
 
 const EMPTY_ORDER: readonly number[] = [];
@@ -36,6 +50,7 @@ export default function ColorArrangementScreen({
   const [eye, setEye] = useState<TestedEye | null>(null);
   const [isResultShown, setIsResultShown] = useState(false);
   const [savedOrder, setSavedOrder] = useState(EMPTY_ORDER);
+  const [guideAction, guideSheet] = useInstructionSheet(INSTRUCTIONS);
   const order = orderHistory[orderHistory.length - 1] ?? EMPTY_ORDER;
   const looseCount = MOVABLE_CAP_NUMBERS.length - order.length;
 
@@ -95,6 +110,7 @@ export default function ColorArrangementScreen({
           </EyeGate>
         }
         actions={[
+          guideAction,
           {
             icon: 'arrow-undo-outline',
             label: 'Undo',
@@ -103,12 +119,6 @@ export default function ColorArrangementScreen({
           },
           { icon: 'refresh', label: 'Restart', onPress: requestRestart },
         ]}
-        settings={
-          <>
-            <BulletList items={INSTRUCTIONS} />
-            <Banner kind="info" message={SCREEN_COLOR_NOTE} />
-          </>
-        }
         renderStimulus={fieldSize => (
           <CapBoard
             fieldSize={fieldSize}
@@ -122,15 +132,20 @@ export default function ColorArrangementScreen({
   }
 
   return (
-    <ColorTestSteps
-      tool={tool}
-      result={isResultShown && eye ? createArrangementResult(order, eye) : null}
-      hasUnsavedWork={order.length > 0 && order !== savedOrder}
-      onCloseResult={() => setIsResultShown(false)}
-      onSaved={() => setSavedOrder(order)}
-      onRestart={restartTest}
-      renderTest={renderTest}
-    />
+    <>
+      <ColorTestSteps
+        tool={tool}
+        result={
+          isResultShown && eye ? createArrangementResult(order, eye) : null
+        }
+        hasUnsavedWork={order.length > 0 && order !== savedOrder}
+        onCloseResult={() => setIsResultShown(false)}
+        onSaved={() => setSavedOrder(order)}
+        onRestart={restartTest}
+        renderTest={renderTest}
+      />
+      {guideSheet}
+    </>
   );
 }
 

@@ -2,14 +2,11 @@ import {
   calculateSubtendedSizeMm,
   convertToRadians,
 } from '../../../core/angles';
-import {
-  convertDpToMm,
-  convertMmToDp,
-  type DisplayScale,
-} from '../../../core/displayScale';
+import { convertMmToDp, type DisplayScale } from '../../../core/displayScale';
 import { formatDistance } from '../../../core/distance';
 import { formatCompact } from '../../../core/formatNumber';
 import type { Size } from '../../../core/math';
+import { findWorkingDistanceMm } from '../../../core/workingDistance';
 import type { DistanceRange, DistanceUnit } from '../../../types/distance';
 
 /** The patient faces the screen, so its left is the patient's left. */
@@ -103,6 +100,11 @@ function describeAmbiguousSpeed({ stripeWidthDeg }: DrumSettings): DrumProblem {
   };
 }
 
+function isCycleWithinField(conditions: DrumConditions): boolean {
+  const { stripeWidthDp, fieldLengthDp } = calculateDrumGeometry(conditions);
+  return 2 * stripeWidthDp <= fieldLengthDp;
+}
+
 /** Why the stripes cannot be shown truly, and a setting that works, or null. */
 export function findDrumProblem(
   conditions: DrumConditions,
@@ -111,20 +113,19 @@ export function findDrumProblem(
   if (calculateFrequencyHz(conditions) >= FREQUENCY_LIMIT_HZ) {
     return describeAmbiguousSpeed(conditions);
   }
-  const { stripeWidthDp, fieldLengthDp } = calculateDrumGeometry(conditions);
-  if (2 * stripeWidthDp <= fieldLengthDp) {
+  if (isCycleWithinField(conditions)) {
     return null;
   }
-  const maxDistanceMm =
-    convertDpToMm(fieldLengthDp / 2, conditions.scale) /
-    calculateSubtendedSizeMm(conditions.stripeWidthDeg, 1);
-  // The margin absorbs the rounding of the distance to 0.1 in.
-  const workingDistanceMm = 10 * Math.floor((maxDistanceMm - 2) / 10);
+  const workingDistanceMm = findWorkingDistanceMm(
+    conditions.distanceMm,
+    DRUM_DISTANCE_RANGE,
+    distanceMm => isCycleWithinField({ ...conditions, distanceMm }),
+  );
   return {
     title: 'Stripes too wide for this screen',
     message:
-      workingDistanceMm >= DRUM_DISTANCE_RANGE.minMm
-        ? `Test at ${formatDistance(workingDistanceMm, unit)} or closer, or use narrower stripes.`
-        : `They do not fit even at ${formatDistance(DRUM_DISTANCE_RANGE.minMm, unit)}. Use narrower stripes.`,
+      workingDistanceMm === null
+        ? `They do not fit even at ${formatDistance(DRUM_DISTANCE_RANGE.minMm, unit)}. Use narrower stripes.`
+        : `Test at ${formatDistance(workingDistanceMm, unit)} or closer, or use narrower stripes.`,
   };
 }

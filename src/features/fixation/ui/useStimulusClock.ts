@@ -1,34 +1,41 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import {
-  useFrameCallback,
+  cancelAnimation,
+  Easing,
+  ReduceMotion,
   useSharedValue,
-  type FrameInfo,
+  withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
 
 import { useIsForeground } from '../../../hooks/useIsForeground';
 
+/** One ramp longer than any test, because `withRepeat` loses part of a frame at each repetition. */
+const RAMP_DURATION_S = 24 * 60 * 60;
+
 /**
  * A value on the UI thread that grows by `ratePerS` each second, while `isRunning` and in the
- * foreground. It sums frame timestamps, so a dropped frame does not slow it. Unlike `withTiming`,
- * a frame callback ignores the system's reduced-motion setting, as a stimulus must.
+ * foreground. It follows frame timestamps, so a dropped frame does not slow it.
  */
 export function useStimulusClock(
   isRunning: boolean,
   ratePerS: number,
 ): SharedValue<number> {
   const clock = useSharedValue(0);
-  const advanceClock = useCallback(
-    ({ timeSincePreviousFrame }: FrameInfo) => {
-      'worklet';
-      clock.set(
-        clock.get() + (ratePerS * (timeSincePreviousFrame ?? 0)) / 1000,
-      );
-    },
-    [clock, ratePerS],
-  );
-  const frameCallback = useFrameCallback(advanceClock, false);
   const isActive = useIsForeground() && isRunning;
-  useEffect(() => frameCallback.setActive(isActive), [frameCallback, isActive]);
+  useEffect(() => {
+    if (!isActive) {
+      return undefined;
+    }
+    clock.set(
+      withTiming(clock.get() + ratePerS * RAMP_DURATION_S, {
+        duration: 1000 * RAMP_DURATION_S,
+        easing: Easing.linear,
+        // The motion is the stimulus, so the system's reduced-motion setting does not apply.
+        reduceMotion: ReduceMotion.Never,
+      }),
+    );
+    return () => cancelAnimation(clock);
+  }, [clock, isActive, ratePerS]);
   return clock;
 }

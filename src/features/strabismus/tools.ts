@@ -94,8 +94,9 @@ export const STRABISMUS_TOOLS: readonly ToolDefinition[] = [
     ],
     icon: {
       strokePath:
-        'M2.5 18a3.5 3.5 0 1 0 7 0a3.5 3.5 0 1 0-7 0ZM14.5 18a3.5 3.5 0 1 0 7 0a3.5 3.5 0 1 0-7 0ZM6.5 16.8 12 4.5l5.5 12.3',
-      fillPath: 'M10 4.3a2 2 0 1 0 4 0a2 2 0 1 0-4 0Z',
+        'M2 8.5a4.3 4.3 0 1 0 8.6 0a4.3 4.3 0 1 0-8.6 0ZM13.4 8.5a4.3 4.3 0 1 0 8.6 0a4.3 4.3 0 1 0-8.6 0ZM3 18h6.5M7 15.5l2.5 2.5L7 20.5M21 18h-6.5M17 15.5L14.5 18l2.5 2.5',
+      fillPath:
+        'M6 9a1.8 1.8 0 1 0 3.6 0a1.8 1.8 0 1 0-3.6 0ZM14.4 9a1.8 1.8 0 1 0 3.6 0a1.8 1.8 0 1 0-3.6 0Z',
     },
     loadScreen: () => import('./ui/acaRatio'),
   },

@@ -59,10 +59,8 @@ export const AAO_GLASSES_METHOD: MethodSource = {
     'Editions differ, most of all for hyperopia with esotropia. This is the 2017 table.',
   ],
   tables: [
-    createThresholdTable(
-      'Under 4 years',
-      AGE_BANDS.filter(band => band.guideline === 'aao'),
-    ),
+    createThresholdTable('Under 2 years', AGE_BANDS.slice(0, 2)),
+    createThresholdTable('2 and 3 years', AGE_BANDS.slice(2, 4)),
   ],
   appRules: [
     ...GLASSES_RULES,

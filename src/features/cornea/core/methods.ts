@@ -54,7 +54,7 @@ export const CORNEAL_DIAMETER_METHOD: MethodSource = {
 };
 
 export const SUN_GRADING_METHOD: MethodSource = {
-  name: 'Standardization of Uveitis Nomenclature',
+  name: 'SUN Working Group, 2005',
   verification: 'crossChecked',
   paragraphs: [
     'Anterior chamber cells are graded by their number in a 1 × 1 mm slit beam, and flare by the clarity of the iris and lens.',

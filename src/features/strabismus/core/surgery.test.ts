@@ -144,7 +144,7 @@ describe('findHorizontalPlans', () => {
 describe('createDoseTable', () => {
   it('shows a dash where the table has no dose', () => {
     expect(createDoseTable('exotropia').rows.pop()).toEqual([
-      '50',
+      '50 Δ',
       '9.0',
       '–',
       '8.5',

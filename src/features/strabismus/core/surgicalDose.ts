@@ -146,14 +146,14 @@ export function createDoseTable(
   return {
     title: `${title}, mm per muscle`,
     columns: [
-      'Size Δ',
+      'Size',
       `Both ${recessedCode} recess`,
       `Both ${resectedCode} resect`,
       `One ${recessedCode} recess`,
       `One ${resectedCode} resect`,
     ],
     rows: rows.map(([deviationPd, ...dosesMm]) => [
-      String(deviationPd),
+      `${deviationPd} Δ`,
       ...dosesMm.map(doseMm =>
         doseMm === null ? '–' : formatDecimal(doseMm, 1),
       ),

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     padding: spacing.xs,
-    borderRadius: radii.xl,
+    borderRadius: radii.md + 2,
     borderWidth: 1,
   },
   action: {
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
     paddingHorizontal: 2,
-    borderRadius: radii.xl - spacing.xs,
+    borderRadius: radii.md - 2,
   },
 });

@@ -29,9 +29,8 @@ export const TEACHING_TOOLS: readonly ToolDefinition[] = [
     ],
     icon: {
       strokePath:
-        'M5.6 7.7A8 8 0 0 1 20.3 12.4L22.5 13.4M21.4 16.6L19.2 15.8A8 8 0 0 1 5.6 16.3C1.6 14.5 1.6 9.5 5.6 7.7ZM5.6 7.7V9.8M5.6 16.3V14.2M12.5 10.3L17 12L12.5 13.7',
-      fillPath:
-        'M8.7 8.4C10.9 9.8 10.9 14.2 8.7 15.6C6.9 14.2 6.9 9.8 8.7 8.4Z',
+        'M4 3H20Q22 3 22 5V15Q22 17 20 17H4Q2 17 2 15V5Q2 3 4 3ZM9.5 17L7.5 22M14.5 17L16.5 22M5.5 10Q12 2.8 18.5 10Q12 17.2 5.5 10Z',
+      fillPath: 'M10 10A2 2 0 0 1 14 10A2 2 0 0 1 10 10Z',
     },
     searchEntries: TOPICS.map(({ id, title, keywords }) => ({
       title,

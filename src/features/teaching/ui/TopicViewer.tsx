@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { Typography } from '../../../components/ui/Typography';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import { BAR_FONT_SCALE_LIMIT, colors } from '../../../theme';
+import { BAR_FONT_SCALE_LIMIT, colors, spacing } from '../../../theme';
 import type { Topic } from '../core/topicCatalog';
 import { TopicPage } from './TopicPage';
 
@@ -75,6 +75,6 @@ export function TopicViewer({
 
 const styles = StyleSheet.create({
   viewer: { backgroundColor: colors.page },
-  body: { flex: 1 },
+  body: { flex: 1, marginTop: spacing.xs },
   counter: { flexGrow: 1 },
 });

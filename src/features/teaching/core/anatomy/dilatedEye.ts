@@ -1,4 +1,5 @@
 import { createRandom } from '../../../../core/random';
+import { cacheDrawing } from '../drawing/cacheDrawing';
 import { drawGlow } from '../drawing/effects';
 import {
   getPolarPoint,
@@ -147,7 +148,7 @@ export function drawLensImplant(isToric = false): Shapes {
 }
 
 /** Posterior capsule opacification: a haze with clusters of pearl-like cells. */
-export function drawCapsuleOpacity(): Shapes {
+function createCapsuleOpacityShapes(): Shapes {
   const random = createRandom(12);
   const pearls = mergePaths(
     scatterPoints(random, 190, ORIGIN, PUPIL_RADIUS),
@@ -160,3 +161,5 @@ export function drawCapsuleOpacity(): Shapes {
     strokePath(pearls, CATARACT.deep, 0.3, 0.45),
   ];
 }
+
+export const drawCapsuleOpacity = cacheDrawing(createCapsuleOpacityShapes);

@@ -1,4 +1,5 @@
 import { createRandom } from '../../../../core/random';
+import { cacheDrawing } from '../drawing/cacheDrawing';
 import { drawGlow, drawSoftLine } from '../drawing/effects';
 import {
   getPointAtRatio,
@@ -46,7 +47,7 @@ export function formatLashes(
   });
 }
 
-function drawBrow(): Shapes {
+function createBrowShapes(): Shapes {
   const random = createRandom(5);
   const axis = parseSpline(
     '150,-128 100,-146 20,-162 -70,-166 -135,-146 -182,-112',
@@ -78,4 +79,4 @@ function drawBrow(): Shapes {
   ];
 }
 
-export const BROW = drawBrow();
+export const drawBrow = cacheDrawing(createBrowShapes);

@@ -13,7 +13,6 @@ import {
   BROWN_IRIS,
   CHILD_SKIN,
   HAIR,
-  INK,
   MUCOSA,
   SCLERA,
   SKIN,
@@ -36,7 +35,7 @@ import {
   transformShapes,
   type Shapes,
 } from '../drawing/shapes';
-import { BROW, formatLashes } from './eyeHair';
+import { drawBrow, formatLashes } from './eyeHair';
 import { drawCornealReflex, drawIris } from './iris';
 import { createTrunk, formatVessels, growVessels } from './vessels';
 
@@ -162,7 +161,12 @@ function drawGlobe(options: FrontEyeOptions, upperLid: Polyline): Shapes {
     ),
     drawGlow([125, 14], [4, 3], WHITE, 0.8),
     sampleRange(34, 5, isChild ? 4 : 10, width =>
-      strokePath(formatPolyline(upperLid), INK, width, isChild ? 0.09 : 0.034),
+      strokePath(
+        formatPolyline(upperLid),
+        SKIN.deep,
+        width,
+        isChild ? 0.12 : 0.05,
+      ),
     ),
     // The reflex moves about half as far as the iris, so it is off-centre in a squinting eye.
     pupil === false &&
@@ -216,7 +220,7 @@ export function drawFrontEye(options: FrontEyeOptions = {}): Shapes {
         skin.deep,
         lowerLid === 'inverted' ? 0.42 : 0.12,
       ),
-    transformShapes({ offset: [0, -browLift] }, BROW),
+    transformShapes({ offset: [0, -browLift] }, drawBrow()),
     lidDetail,
     lowerLid === 'everted'
       ? [

@@ -1,4 +1,5 @@
 import { createRandom } from '../../../../core/random';
+import { cacheDrawing } from '../drawing/cacheDrawing';
 import { drawGlow } from '../drawing/effects';
 import {
   getPolarPoint,
@@ -36,10 +37,10 @@ import {
  * A right fundus as the examiner sees it: the disc is nasal, to the right of the fovea,
  * 2.5 disc diameters from it and slightly above it. The origin is the centre of the field.
  */
-export const FUNDUS_RADIUS = 150;
+const FUNDUS_RADIUS = 150;
 export const FOVEA: Vector = [-18, 4];
 export const DISC_CENTER: Vector = [66, -4];
-export const DISC_RADIUS = 17;
+const DISC_RADIUS = 17;
 
 const FOVEAL_AVASCULAR_RADIUS = 15;
 
@@ -51,55 +52,49 @@ function canGrowAt(point: Vector): boolean {
   );
 }
 
-const VEINS = growVessels(
-  [
-    createTrunk(
-      '67,-4 62,-26 50,-56 22,-78 -20,-86 -64,-78 -104,-60 -146,-44',
-      4.2,
-      1.2,
-    ),
-    createTrunk(
-      '67,-4 63,20 52,52 26,78 -16,90 -60,84 -102,68 -142,56',
-      4.2,
-      1.2,
-    ),
-    createTrunk('67,-18 80,-42 96,-68 104,-92 118,-112', 2.8, 1.2),
-    createTrunk('68,12 82,36 100,58 112,82 128,98', 2.8, 1.2),
-    createTrunk('68,-4 90,-2 114,8 134,10 156,20', 1.9, 0.9),
-    createTrunk('44,-64 34,-92 14,-118 -2,-152', 2.2, 1),
-    createTrunk('40,67 32,96 16,122 8,152', 2.2, 1),
-    createTrunk('0,-84 -16,-62 -24,-40 -22,-14', 1.5, 0.3),
-    createTrunk('-36,89 -44,64 -38,42 -28,20', 1.4, 0.3),
-    createTrunk('-44,-83 -68,-102 -100,-120', 1.6, 0.8),
-  ],
-  { seed: 21, branchLength: 56, canGrowAt },
-);
+const VEIN_TRUNKS = [
+  createTrunk(
+    '67,-4 62,-26 50,-56 22,-78 -20,-86 -64,-78 -104,-60 -146,-44',
+    4.2,
+    1.2,
+  ),
+  createTrunk(
+    '67,-4 63,20 52,52 26,78 -16,90 -60,84 -102,68 -142,56',
+    4.2,
+    1.2,
+  ),
+  createTrunk('67,-18 80,-42 96,-68 104,-92 118,-112', 2.8, 1.2),
+  createTrunk('68,12 82,36 100,58 112,82 128,98', 2.8, 1.2),
+  createTrunk('68,-4 90,-2 114,8 134,10 156,20', 1.9, 0.9),
+  createTrunk('44,-64 34,-92 14,-118 -2,-152', 2.2, 1),
+  createTrunk('40,67 32,96 16,122 8,152', 2.2, 1),
+  createTrunk('0,-84 -16,-62 -24,-40 -22,-14', 1.5, 0.3),
+  createTrunk('-36,89 -44,64 -38,42 -28,20', 1.4, 0.3),
+  createTrunk('-44,-83 -68,-102 -100,-120', 1.6, 0.8),
+];
 
-const ARTERIES = growVessels(
-  [
-    createTrunk(
-      '70,-4 72,-24 60,-46 34,-62 -4,-68 -44,-64 -84,-46 -118,-24 -152,-14',
-      3,
-      0.8,
-    ),
-    createTrunk(
-      '71,-4 72,18 62,42 36,62 -2,72 -44,70 -86,52 -120,32 -152,24',
-      3,
-      0.8,
-    ),
-    createTrunk('71,-14 90,-30 114,-44 144,-62', 2.1, 0.9),
-    createTrunk('72,8 92,24 118,38 146,54', 2.1, 0.9),
-    createTrunk('66,-34 66,-68 58,-102 58,-144', 2, 0.9),
-    createTrunk('66,34 68,68 62,102 66,140', 2, 0.9),
-    createTrunk('24,-65 -4,-96 -34,-118 -60,-142', 1.8, 0.8),
-    createTrunk('20,67 -10,102 -44,118 -72,136', 1.8, 0.8),
-    createTrunk('-44,-64 -54,-42 -48,-22 -34,-6', 1.2, 0.3),
-    createTrunk('8,70 2,48 -4,32 -10,19', 1.2, 0.3),
-    createTrunk('66,-8 46,-15 24,-16 2,-7', 1, 0.3),
-    createTrunk('66,2 48,12 28,18 4,13', 0.9, 0.3),
-  ],
-  { seed: 9, branchLength: 52, canGrowAt },
-);
+const ARTERY_TRUNKS = [
+  createTrunk(
+    '70,-4 72,-24 60,-46 34,-62 -4,-68 -44,-64 -84,-46 -118,-24 -152,-14',
+    3,
+    0.8,
+  ),
+  createTrunk(
+    '71,-4 72,18 62,42 36,62 -2,72 -44,70 -86,52 -120,32 -152,24',
+    3,
+    0.8,
+  ),
+  createTrunk('71,-14 90,-30 114,-44 144,-62', 2.1, 0.9),
+  createTrunk('72,8 92,24 118,38 146,54', 2.1, 0.9),
+  createTrunk('66,-34 66,-68 58,-102 58,-144', 2, 0.9),
+  createTrunk('66,34 68,68 62,102 66,140', 2, 0.9),
+  createTrunk('24,-65 -4,-96 -34,-118 -60,-142', 1.8, 0.8),
+  createTrunk('20,67 -10,102 -44,118 -72,136', 1.8, 0.8),
+  createTrunk('-44,-64 -54,-42 -48,-22 -34,-6', 1.2, 0.3),
+  createTrunk('8,70 2,48 -4,32 -10,19', 1.2, 0.3),
+  createTrunk('66,-8 46,-15 24,-16 2,-7', 1, 0.3),
+  createTrunk('66,2 48,12 28,18 4,13', 0.9, 0.3),
+];
 
 function drawVesselTree(
   vessels: readonly Vessel[],
@@ -119,10 +114,18 @@ function drawVesselTree(
   ];
 }
 
-const VESSELS = [
-  drawVesselTree(VEINS, BLOOD.shade, 0.22),
-  drawVesselTree(ARTERIES, BLOOD.base, 0.5),
-];
+const drawRetinalVessels = cacheDrawing(() => [
+  drawVesselTree(
+    growVessels(VEIN_TRUNKS, { seed: 21, branchLength: 56, canGrowAt }),
+    BLOOD.shade,
+    0.22,
+  ),
+  drawVesselTree(
+    growVessels(ARTERY_TRUNKS, { seed: 9, branchLength: 52, canGrowAt }),
+    BLOOD.base,
+    0.5,
+  ),
+]);
 
 function formatChoroidalPattern(): string {
   const random = createRandom(2);
@@ -140,7 +143,9 @@ function formatChoroidalPattern(): string {
   });
 }
 
-const CHOROIDAL_PATTERN = formatChoroidalPattern();
+const drawChoroidalPattern = cacheDrawing(() =>
+  fillPath(formatChoroidalPattern(), FUNDUS.shade, 0.09),
+);
 
 /** A circular field of view with the fundus's background colour. */
 export function drawFundusField(...contents: Shapes[]): Shapes {
@@ -157,11 +162,7 @@ export function drawFundusField(...contents: Shapes[]): Shapes {
         [1, FUNDUS.shade],
       ),
     ),
-    clipShapes(
-      outline,
-      fillPath(CHOROIDAL_PATTERN, FUNDUS.shade, 0.09),
-      contents,
-    ),
+    clipShapes(outline, drawChoroidalPattern(), contents),
     fillPath(
       outline,
       createRadialGradient(
@@ -176,7 +177,7 @@ export function drawFundusField(...contents: Shapes[]): Shapes {
   ];
 }
 
-export function drawOpticDisc(center: Vector, radius: number): Shapes {
+function drawOpticDisc(center: Vector, radius: number): Shapes {
   return [
     drawGlow(center, 2.2 * radius, RETINA.base, 0.5),
     fillPath(
@@ -205,7 +206,7 @@ export function drawFundus(
     drawGlow(FOVEA, 2.4, RETINA.light, 0.8),
     deepLesions,
     drawOpticDisc(DISC_CENTER, DISC_RADIUS),
-    VESSELS,
+    drawRetinalVessels(),
     superficialLesions,
   );
 }

@@ -113,7 +113,7 @@ export function drawNewVessels(
     toDeg,
     Math.round((toDeg - fromDeg) / 22),
     angleDeg => {
-      const length = radius * pickInRange(random, 0.6, 1.1);
+      const length = radius * pickInRange(random, 0.4, 1.15);
       const knots = [
         [0.1, 0],
         [0.45, -14],
@@ -127,8 +127,8 @@ export function drawNewVessels(
         sampleSpline(
           knots.map(([ratio, turnDeg]) =>
             getPolarPoint(
-              ratio * length,
-              angleDeg + turnDeg + pickInRange(random, -7, 7),
+              ratio * length * pickInRange(random, 0.75, 1.2),
+              angleDeg + turnDeg + pickInRange(random, -17, 17),
               center,
             ),
           ),
@@ -137,7 +137,7 @@ export function drawNewVessels(
       );
     },
   );
-  return strokePath(loops, BLOOD.base, 0.75);
+  return strokePath(loops, BLOOD.base, 0.6);
 }
 
 export function drawMacularBleed(): Shapes {

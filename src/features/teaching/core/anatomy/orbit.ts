@@ -1,4 +1,5 @@
 import { createRandom } from '../../../../core/random';
+import { cacheDrawing } from '../drawing/cacheDrawing';
 import { drawGlow, drawSoftLine } from '../drawing/effects';
 import {
   getPoint,
@@ -198,7 +199,7 @@ export function drawOpticNerveCord(start: Vector): Shapes {
 }
 
 /** The bony socket in section, filled with fat. */
-export function drawSocket(): Shapes {
+function createSocketShapes(): Shapes {
   const random = createRandom(9);
   const roof = 'C-10 -134 80 -122 140 -84C180 -58 214 -30 236 -20H300';
   const floor = 'C-6 122 70 116 130 84C176 58 212 32 236 20H300';
@@ -257,6 +258,8 @@ export function drawSocket(): Shapes {
     drawGlow([10, 8], 104, FAT.deep, 0.6, { coreRatio: 0.6 }),
   ];
 }
+
+export const drawSocket = cacheDrawing(createSocketShapes);
 
 /** The superior and inferior recti of a globe that has moved forward by `proptosis`. */
 export function drawVerticalRecti(bellyWidth: number, proptosis = 0): Shapes {

@@ -53,9 +53,13 @@ export function sampleRange<Item>(
   count: number,
   createItem: (value: number, index: number) => Item,
 ): Item[] {
-  return createIndexes(count).map(index =>
-    createItem(interpolate(from, to, index / Math.max(count - 1, 1)), index),
-  );
+  // A plain loop, because each picture calls this thousands of times.
+  const items: Item[] = [];
+  const lastIndex = Math.max(count - 1, 1);
+  for (let index = 0; index < count; index++) {
+    items.push(createItem(interpolate(from, to, index / lastIndex), index));
+  }
+  return items;
 }
 
 export function sampleArc(

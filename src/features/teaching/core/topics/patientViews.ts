@@ -163,7 +163,7 @@ export function drawGlaucomaVision(severity: number): Picture {
     ],
     labels: [
       createTopLabel('Misty patches', [74, 96]),
-      createTopLabel('The centre is affected last', [214, 128]),
+      createTopLabel('The centre often stays clear', [214, 128]),
       createBottomLabel('Things go missing', [72, 238]),
     ],
   };

@@ -86,7 +86,7 @@ function drawAmblyopia(state: 'healthy' | 'amblyopic' | 'patched'): Picture {
       ],
       patched: [
         createTopLabel('Patch on the stronger eye', [130, 146]),
-        createBottomLabel('The brain practises with the lazy eye', [342, 298]),
+        createBottomLabel('The lazy eye gets practice', [342, 298]),
       ],
     }[state],
   };

@@ -54,13 +54,14 @@ const MYOPIC_RETINA_X = 142;
 const HYPEROPIC_RETINA_X = 68;
 const BOOK_X = -250;
 
+/** Mixed astigmatism. A steeper cornea would need an implant of negative power in the toric lens topic. */
 export const STEEP_MERIDIAN = {
   ...EMMETROPIC_EYE,
-  corneaPower: 1.65 * EMMETROPIC_EYE.corneaPower,
+  corneaPower: 1.2 * EMMETROPIC_EYE.corneaPower,
 };
 export const FLAT_MERIDIAN = {
   ...EMMETROPIC_EYE,
-  corneaPower: 1.14 * EMMETROPIC_EYE.corneaPower,
+  corneaPower: 0.78 * EMMETROPIC_EYE.corneaPower,
 };
 
 /** An eye in section with room in front of it for incoming light. */

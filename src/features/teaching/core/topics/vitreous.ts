@@ -118,7 +118,7 @@ function drawDetachmentSection(): Picture {
     [
       createTopLabel('Tear', [3, -76]),
       createTopLabel('Fluid under the retina', [66, -60]),
-      createBottomLabel('Detached retina', [56, -41]),
+      createBottomLabel('Detached retina', [56, -46]),
     ],
   );
 }

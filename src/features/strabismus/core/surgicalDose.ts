@@ -162,6 +162,6 @@ export function createDoseTable(
       highlightedPds.includes(deviationPd) ? index : [],
     ),
     footnote:
-      'The last two columns are done together on the same eye. MR, medial rectus; LR, lateral rectus.',
+      'The one-muscle recession and resection are done together on the same eye. MR, medial rectus; LR, lateral rectus.',
   };
 }

@@ -48,10 +48,10 @@ function describeRow({ doses }: DosePlan, isBilateral: boolean): Headline {
   const value = doses
     .map(
       ({ action, doseMm }, index) =>
-        `${index === 0 ? ACTION_LABELS[action] : action} ${formatDecimal(doseMm, 1)}`,
+        `${index === 0 ? ACTION_LABELS[action] : action}\u00A0${formatDecimal(doseMm, 1)}\u00A0mm`,
     )
     .join(', ');
-  return { value, unit: 'mm', readings };
+  return { value, readings };
 }
 
 function describeNeighboringRows(

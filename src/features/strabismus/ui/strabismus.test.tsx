@@ -30,6 +30,13 @@ describe('surgery dosing', () => {
     });
   });
 
+  it('names both operations on one eye', async () => {
+    await renderTool('strabismus-dosing', {
+      params: { ...ESOTROPIA, procedure: 'recessResect', operatedEye: 'left' },
+    });
+    expect(screen.getByText('Recess 4.5 mm, resect 5.5 mm')).toBeOnTheScreen();
+  });
+
   it('gives no dose until the type of case is answered', async () => {
     await renderTool('strabismus-dosing', {
       params: { ...ESOTROPIA, isComplexCase: '' },

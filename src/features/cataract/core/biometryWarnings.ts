@@ -4,14 +4,12 @@ import {
 } from '../../../core/formatDiopters';
 import { formatDecimal } from '../../../core/formatNumber';
 import { removeRoundingError } from '../../../core/removeRoundingError';
-import { calculateSrkTCornealHeightMm, type Biometry } from './eyeModels';
+import { isSrkTReliable, type Biometry } from './eyeModels';
 import {
   calculateLeadingPowerD,
   type FormulaComparison,
   type LensPlan,
 } from './formulaComparison';
-
-const SRK_T_HEIGHT_LIMIT_MM = 5.5;
 
 function keepMessages(candidates: readonly (string | false)[]): string[] {
   return candidates.filter(candidate => candidate !== false);
@@ -24,7 +22,7 @@ function roundToHundredths(value: number): number {
 
 export function listSrkTWarnings(biometry: Biometry): string[] {
   return keepMessages([
-    calculateSrkTCornealHeightMm(biometry) > SRK_T_HEIGHT_LIMIT_MM &&
+    !isSrkTReliable(biometry) &&
       'SRK/T is unreliable for a cornea this steep at this axial length. Prefer another formula.',
   ]);
 }

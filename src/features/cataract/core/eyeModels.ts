@@ -32,7 +32,7 @@ function calculateDomeHeightMm(radiusMm: number, widthMm: number): number {
   return radiusMm - Math.sqrt(Math.max(0, radiusMm ** 2 - widthMm ** 2 / 4));
 }
 
-export function calculateSrkTCornealHeightMm({
+function calculateSrkTCornealHeightMm({
   axialLengthMm,
   meanKeratometryD,
 }: Biometry): number {
@@ -47,6 +47,13 @@ export function calculateSrkTCornealHeightMm({
     calculateCornealRadiusMm(meanKeratometryD),
     cornealWidthMm,
   );
+}
+
+/** A greater corneal height is not physiological, and overestimates the lens position. */
+const SRK_T_HEIGHT_LIMIT_MM = 5.5;
+
+export function isSrkTReliable(biometry: Biometry): boolean {
+  return calculateSrkTCornealHeightMm(biometry) <= SRK_T_HEIGHT_LIMIT_MM;
 }
 
 function createSrkTModel(input: ModelInput): EyeModel {

@@ -201,3 +201,14 @@ describe('summaries', () => {
     ]);
   });
 });
+
+it.each([
+  [{ axialLengthMm: 27, meanKeratometryD: 48 }, ['holladay1']],
+  [{ axialLengthMm: 27, meanKeratometryD: 48, ...HAIGIS_INPUTS }, ['haigis']],
+  [{ axialLengthMm: 24, meanKeratometryD: 51 }, ['hofferQ', 'holladay1']],
+])(
+  'does not lead with SRK/T where it is unreliable, as for %p',
+  (changes, expectedFormulas) => {
+    expect(comparePlan(changes).leadingFormulas).toEqual(expectedFormulas);
+  },
+);

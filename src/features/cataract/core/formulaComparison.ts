@@ -1,6 +1,10 @@
 import { calculateSum, createIndexes, roundToStep } from '../../../core/math';
 import { removeRoundingError } from '../../../core/removeRoundingError';
-import type { Biometry, VergenceFormula } from './eyeModels';
+import {
+  isSrkTReliable,
+  type Biometry,
+  type VergenceFormula,
+} from './eyeModels';
 import {
   calculateIolPower,
   isHaigisFormula,
@@ -51,6 +55,19 @@ export function getSuitedFormulas(axialLengthMm: number): VergenceFormula[] {
   return axialLengthMm <= 26 ? ['holladay1'] : ['srkT'];
 }
 
+/** The suited formulas, except that SRK/T never leads for an eye in which it is unreliable. */
+function selectLeadingFormulas(
+  plan: LensPlan,
+  canUseHaigis: boolean,
+): VergenceFormula[] {
+  const formulas = getSuitedFormulas(plan.axialLengthMm).filter(
+    formula => formula !== 'srkT' || isSrkTReliable(plan),
+  );
+  return formulas.length > 0
+    ? formulas
+    : [canUseHaigis ? 'haigis' : 'holladay1'];
+}
+
 export function selectAdultFormulas(plan: LensPlan): FormulaSelection {
   const canUseHaigis =
     hasHaigisConstants(plan) && plan.anteriorChamberDepthMm !== undefined;
@@ -64,7 +81,7 @@ export function selectAdultFormulas(plan: LensPlan): FormulaSelection {
     formulas,
     leadingFormulas: plan.hasMyopicLaser
       ? formulas
-      : getSuitedFormulas(plan.axialLengthMm),
+      : selectLeadingFormulas(plan, canUseHaigis),
   };
 }
 

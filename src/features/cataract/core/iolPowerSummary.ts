@@ -41,7 +41,7 @@ function markIfSuited(
 function formatBasis(comparison: FormulaComparison): string {
   const reason = comparison.plan.hasMyopicLaser
     ? 'after myopic laser'
-    : 'suited to this axial length (★)';
+    : 'suited to this eye (★)';
   return `${formatLeadingFormulas(comparison)}, ${reason}`;
 }
 

@@ -67,7 +67,7 @@ export const IOL_POWER_METHOD: MethodSource = {
     },
   ],
   appRules: [
-    'The large figure follows the table above. After myopic laser it is the mean of Haigis-L and Shammas-PL, or Shammas-PL alone.',
+    'The large figure follows the table above, leaving out SRK/T where it is unreliable; Haigis, or else Holladay 1, then leads for a long eye. After myopic laser it is the mean of Haigis-L and Shammas-PL, or Shammas-PL alone.',
     KERATOMETRY_RULE,
     'Haigis and Haigis-L need a measured chamber depth and the lens’s own a0, a1 and a2. An a0 converted from the A-constant can be 1.3 D out.',
     POWER_TABLE_RULE,

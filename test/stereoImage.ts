@@ -30,7 +30,7 @@ export function listAnnulusIndexes(size, position, innerRadius, outerRadius) {
 /** The rightward offset of the right eye's image at which it best matches the left eye's, and the matching fraction. */
 function findCorrelationPeak({ size, left, right }, indexes, maxOffsetPx) {
   let peak = { offsetPx: 0, agreement: 0 };
-  for (let offsetPx = -maxOffsetPx; offsetPx <= maxOffsetPx; offsetPx++) {
+  for (let offsetPx = 0; offsetPx <= maxOffsetPx; offsetPx++) {
     let matchCount = 0;
     let pixelCount = 0;
     for (const index of indexes) {

@@ -3,6 +3,9 @@ import { captureStimulus, setUpBrowser } from './pixels';
 
 const openPreview = setUpBrowser();
 
+// One test correlates five screenshots.
+jest.setTimeout(300_000);
+
 const PX_PER_MM = 16;
 const PIXEL_RATIOS = [2, 2.625, 3];
 
@@ -109,7 +112,7 @@ describe.each(PIXEL_RATIOS)('at pixel ratio %d', pixelRatio => {
 
       const disparitiesPx = measureDisparitiesPx(
         splitStereogram(await captureStimulus(page)),
-        40,
+        60,
       );
 
       expect(disparitiesPx).toEqual({

@@ -7,6 +7,7 @@ import { listOptions } from '../../../components/ui/option';
 import { formatDistance } from '../../../core/distance';
 import { EYE_OPTIONS } from '../../../core/eye';
 import { useDistanceUnit } from '../../../hooks/usePreference';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { spacing } from '../../../theme';
 import type { DistanceUnit } from '../../../types/distance';
 import type { Eye } from '../../../types/records';
@@ -18,6 +19,10 @@ import {
 } from '../core/gridLayout';
 import { MARK_LABELS, type MarkKind } from '../core/marks';
 import { ViewSelector } from './ViewSelector';
+
+/** Under this window width, the eye and mark chips fit one row only with abbreviated eyes. */
+const FULL_LABELS_MIN_WIDTH = 385;
+const SHORT_EYE_OPTIONS = listOptions<Eye>({ right: 'RE', left: 'LE' });
 
 interface AmslerControlsProps {
   layout: GridLayout | null;
@@ -32,11 +37,15 @@ interface AmslerControlsProps {
 function describeLayout(
   { view, cellMm }: GridLayout,
   unit: DistanceUnit,
+  isLandscapePhone: boolean,
 ): string {
   if (view === 'fitted') {
     const distanceMm =
       10 * Math.round(calculateOneDegreeDistanceMm(cellMm) / 10);
-    return `Reduced to fit. Cells are 1° at ${formatDistance(distanceMm, unit)}.`;
+    const distanceText = formatDistance(distanceMm, unit);
+    return isLandscapePhone
+      ? `1° cells at ${distanceText}. Turn upright for true size.`
+      : `Reduced to fit. Cells are 1° at ${distanceText}.`;
   }
   return view === 'full'
     ? 'Whole grid at true size'
@@ -53,10 +62,11 @@ export function AmslerControls({
   onChangeMarkKind,
 }: AmslerControlsProps): ReactElement {
   const unit = useDistanceUnit();
+  const { width, isShort } = useWindowLayout();
   return (
     <View style={styles.controls}>
       <ControlCaption>
-        {layout ? describeLayout(layout, unit) : ' '}
+        {layout ? describeLayout(layout, unit, isShort) : ' '}
       </ControlCaption>
       {layout && hasViewChoice && (
         <ViewSelector value={layout.view} onChange={onChangeView} />
@@ -69,7 +79,9 @@ export function AmslerControls({
       >
         <ChipGroup
           label="Eye"
-          options={EYE_OPTIONS}
+          options={
+            width < FULL_LABELS_MIN_WIDTH ? SHORT_EYE_OPTIONS : EYE_OPTIONS
+          }
           value={eye}
           onChange={onChangeEye}
         />

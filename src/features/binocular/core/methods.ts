@@ -47,7 +47,7 @@ export const STEREO_METHOD: MethodSource = {
   appRules: [
     'The levels are the nearest whole-pixel disparities to 480, 240, 120, 60, 30 and 15 arcsec. The demonstration, at about 1000 arcsec, is not scored.',
     'Three correct answers pass a level and two errors fail it. Guessing passes 5.1% of the time. The threshold is the finest level passed.',
-    'Dots average 5 arcmin and half are lit. Their widths are random and the whole field is offset between the eyes, so that neither one eye nor the colour fringes show the disc.',
+    'Dots average 5 arcmin and half are lit. Their widths are random and the whole field is offset by at least 20 arcmin between the eyes, so that neither one eye nor the colour fringes show the disc.',
   ],
   citations: [
     'Vancleef K, et al. Transl Vis Sci Technol 2019;8(1):25, for repeatability.',

@@ -13,10 +13,11 @@ const DISC_RADIUS = 0.18;
 const DISC_ECCENTRICITY = 0.26;
 
 /**
- * The offset between the eyes' images of the disc, in dots. It exceeds the widest dot, so
- * coincident red and green pixels are uncorrelated in the disc and in the background alike.
+ * The offset between the eyes' images of the disc, in dots. Without glasses, a red or green
+ * streak can be no longer than the local offset. Longer streaks than this are rare anyway, so
+ * the disc and the background have the same texture.
  */
-const DISC_OFFSET_DOTS = 2;
+const DISC_OFFSET_DOTS = 4;
 
 export interface StereogramSpec extends StereoPanel {
   disparityPx: number;

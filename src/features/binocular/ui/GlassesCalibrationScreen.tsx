@@ -3,7 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ButtonProps } from '../../../components/ui/Button';
 import { ButtonRow } from '../../../components/ui/ButtonRow';
-import { FooterColumn, ScrollColumn } from '../../../components/ui/Column';
+import {
+  Column,
+  FooterColumn,
+  ScrollColumn,
+} from '../../../components/ui/Column';
 import { FormField } from '../../../components/ui/FormField';
 import { LeaveGuard } from '../../../components/ui/LeaveGuard';
 import { OptionCards } from '../../../components/ui/OptionCards';
@@ -16,7 +20,6 @@ import { Typography } from '../../../components/ui/Typography';
 import { EYE_OPTIONS } from '../../../core/eye';
 import { createUuid } from '../../../core/random';
 import { requireDefined } from '../../../core/requireDefined';
-import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useKeepAwake } from '../../../hooks/useDisplayHolds';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
@@ -37,38 +40,12 @@ import {
   suggestGlassesName,
   validateGlassesName,
 } from '../core/glassesProfile';
+import { CALIBRATION_STEPS } from './calibrationSteps';
 import { CalibrationTarget } from './CalibrationTarget';
 import { GlassesPicture } from './GlassesPicture';
-import { LensStep } from './LensStep';
+import { LensSliders } from './LensSliders';
 
-const STEPS = [
-  {
-    id: 'red',
-    title: 'Look through the green lens',
-    instruction:
-      'Cover the red lens. Raise the hue until the cross fades into its background. If it still shows, lower the brightness.',
-  },
-  {
-    id: 'green',
-    title: 'Look through the red lens',
-    instruction:
-      'Cover the green lens. Raise the hue until the ring fades into its background. If it still shows, lower the brightness.',
-  },
-  {
-    id: 'check',
-    title: 'Check each lens in turn',
-    instruction:
-      'The red lens should show only the cross, and the green lens only the ring.',
-  },
-  {
-    id: 'details',
-    title: 'Name this pair',
-    instruction:
-      'Every result follows the eye behind the red lens, so check how the glasses sit on the face.',
-  },
-] as const;
-
-const LAST_STEP_INDEX = STEPS.length - 1;
+const LAST_STEP_INDEX = CALIBRATION_STEPS.length - 1;
 
 const RED_LENS_OPTIONS = EYE_OPTIONS.map(option => ({
   ...option,
@@ -115,11 +92,13 @@ export default function GlassesCalibrationScreen({
     editedSettings !== null ||
     name !== initialName ||
     redLensEye !== (original?.redLensEye ?? null);
-  const step = requireDefined(STEPS[stepIndex], `step ${stepIndex}`);
+  const step = requireDefined(
+    CALIBRATION_STEPS[stepIndex],
+    `step ${stepIndex}`,
+  );
   const isDetails = step.id === 'details';
   const hasPreviousStep = stepIndex > 0 && !(original && isDetails);
   const showPreviousStep = (): void => setStepIndex(stepIndex - 1);
-  useAndroidBack(hasPreviousStep, showPreviousStep);
 
   const save = useAsyncAction(async (eye: Eye) => {
     const isDefault = original?.isDefault ?? otherNames.length === 0;
@@ -161,49 +140,63 @@ export default function GlassesCalibrationScreen({
         title={original ? 'Edit glasses' : 'Calibrate glasses'}
         onBack={hasPreviousStep ? showPreviousStep : undefined}
       />
-      <ScrollColumn key={step.id} width={isShort ? 'text' : 'form'}>
-        <StepProgress stepIndex={stepIndex} stepCount={STEPS.length} />
-        <View style={styles.heading}>
-          <Typography variant="subtitle" role="heading">
-            {step.title}
-          </Typography>
-          <Typography color="secondary">{step.instruction}</Typography>
-        </View>
-        {(step.id === 'red' || step.id === 'green') && (
-          <LensStep
-            target={step.id}
-            colors={colors}
-            settings={settings}
-            onChange={setEditedSettings}
-          />
-        )}
-        {step.id === 'check' && (
-          <CalibrationTarget colors={colors} targets={['red', 'green']} />
-        )}
-        {isDetails && (
-          <>
-            <TextField
-              label="Name"
-              value={name}
-              onChangeText={setName}
-              error={nameError}
-              returnKeyType="done"
+      <Column width="form" style={styles.progress}>
+        <StepProgress
+          stepIndex={stepIndex}
+          stepCount={CALIBRATION_STEPS.length}
+        />
+      </Column>
+      <View style={[styles.fill, isShort && styles.panes]}>
+        {/* Outside the scroll view, so that the target stays visible while a slider moves. */}
+        {!isDetails && (
+          <Column width="form" style={[styles.target, isShort && styles.fill]}>
+            <CalibrationTarget
+              colors={colors}
+              targets={step.id === 'check' ? ['red', 'green'] : [step.id]}
             />
-            <FormField
-              label="Red lens over the"
-              hint="Drawn as you see the patient."
-            >
-              <OptionCards
-                label="Red lens"
-                options={RED_LENS_OPTIONS}
-                value={redLensEye}
-                onChange={setRedLensEye}
-                columnCount={2}
-              />
-            </FormField>
-          </>
+          </Column>
         )}
-      </ScrollColumn>
+        <View style={styles.fill}>
+          <ScrollColumn key={step.id} width="form">
+            <View style={styles.heading}>
+              <Typography variant="subtitle" role="heading">
+                {step.title}
+              </Typography>
+              <Typography color="secondary">{step.instruction}</Typography>
+            </View>
+            {(step.id === 'red' || step.id === 'green') && (
+              <LensSliders
+                target={step.id}
+                settings={settings}
+                onChange={setEditedSettings}
+              />
+            )}
+            {isDetails && (
+              <>
+                <TextField
+                  label="Name"
+                  value={name}
+                  onChangeText={setName}
+                  error={nameError}
+                  returnKeyType="done"
+                />
+                <FormField
+                  label="Red lens over the"
+                  hint="Drawn as you see the patient."
+                >
+                  <OptionCards
+                    label="Red lens"
+                    options={RED_LENS_OPTIONS}
+                    value={redLensEye}
+                    onChange={setRedLensEye}
+                    columnCount={2}
+                  />
+                </FormField>
+              </>
+            )}
+          </ScrollColumn>
+        </View>
+      </View>
       <FooterColumn>
         {isDetails && save.hasFailed && <SaveFailureBanner />}
         <ButtonRow
@@ -224,5 +217,9 @@ export default function GlassesCalibrationScreen({
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  panes: { flexDirection: 'row' },
+  progress: { paddingVertical: spacing.sm },
+  target: { paddingTop: spacing.sm, paddingBottom: 0 },
   heading: { gap: spacing.xs },
 });

@@ -54,7 +54,7 @@ const INSTRUCTIONS: readonly Instruction[] = [
     icon: 'chatbubble-outline',
     title: 'Ask where the disc floats',
     subtitle:
-      'It is at the top, bottom, left or right. Hold the screen square to the face.',
+      'It is at the top, bottom, left or right. Hold the screen square to the face, and allow a few seconds.',
   },
   {
     icon: 'move-outline',

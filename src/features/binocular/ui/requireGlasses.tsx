@@ -17,7 +17,7 @@ export interface GlassesTestProps {
   glasses: GlassesProfile;
 }
 
-const CALIBRATION_STEPS: readonly Instruction[] = [
+const INSTRUCTIONS: readonly Instruction[] = [
   {
     icon: 'glasses-outline',
     title: 'Put on the clinic’s glasses',
@@ -53,7 +53,7 @@ export function requireGlasses(
         tool={tool}
         method={method}
         picture={<GlassesPicture redLensEye="right" maxWidth={200} />}
-        instructions={CALIBRATION_STEPS}
+        instructions={INSTRUCTIONS}
         start={{
           label: 'Calibrate glasses',
           onPress: () => navigation.navigate('GlassesCalibration'),

@@ -23,6 +23,7 @@ export const LARGEST_LOG_MARS: readonly number[] = [0.5, 0.4, 0.3, 0.2];
 
 const LINE_OFFSETS_LOG_MAR = [0, 0.1, 0.2];
 const MAX_LETTER_COUNT = 4;
+const FIELD_MARGIN_DP = 6;
 
 export interface DuochromeGeometry {
   largestLogMar: number;
@@ -58,6 +59,19 @@ function countFittingLetters(
   );
 }
 
+/** From the first line's top. The gap between two lines is the mean of their heights. */
+function listLineTopsDp(heightsDp: readonly number[]): number[] {
+  return heightsDp.map(
+    (heightDp, index) =>
+      2 * calculateSum(heightsDp.slice(0, index)) +
+      (heightDp - Math.max(...heightsDp)) / 2,
+  );
+}
+
+function calculateChartHeightDp(heightsDp: readonly number[]): number {
+  return Math.max(...listLineTopsDp(heightsDp)) + Math.min(...heightsDp);
+}
+
 export type ChartStatus = 'drawable' | 'tooLarge' | 'belowResolution';
 
 export function getChartStatus(geometry: DuochromeGeometry): ChartStatus {
@@ -71,7 +85,8 @@ export function getChartStatus(geometry: DuochromeGeometry): ChartStatus {
   }
   const heightsDp = listLetterHeightsDp(geometry);
   const isFitting =
-    2 * calculateSum(heightsDp) <= fieldSize.height &&
+    calculateChartHeightDp(heightsDp) + 2 * FIELD_MARGIN_DP <=
+      fieldSize.height &&
     heightsDp.every(heightDp => countFittingLetters(heightDp, geometry) > 0);
   return isFitting ? 'drawable' : 'tooLarge';
 }
@@ -86,7 +101,8 @@ export function createLettersPath(
 ): string {
   const { width, height } = geometry.fieldSize;
   const heightsDp = listLetterHeightsDp(geometry);
-  const firstLineTop = height / 2 - calculateSum(heightsDp);
+  const chartTopDp = (height - calculateChartHeightDp(heightsDp)) / 2;
+  const lineTopsDp = listLineTopsDp(heightsDp);
   // Short lines stay beside the boundary, so that both colours are seen without a large gaze shift.
   const blockWidthDp = Math.min(
     width / 2,
@@ -98,10 +114,7 @@ export function createLettersPath(
         0,
         countFittingLetters(heightDp, geometry),
       );
-      const y =
-        firstLineTop +
-        2 * calculateSum(heightsDp.slice(0, lineIndex)) +
-        heightDp / 2;
+      const y = chartTopDp + (lineTopsDp[lineIndex] ?? 0);
       return letters.flatMap(({ path }, index) => {
         const centerOffsetDp =
           blockWidthDp / 2 + (2 * index + 1 - letters.length) * heightDp;

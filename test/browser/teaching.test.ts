@@ -78,14 +78,13 @@ it.each(['small', 'tablet'])(
 
 it('mounts only the thumbnails in or next to the visible area', async () => {
   const { page } = await openPreview('tool=patient-education');
-  const firstCard = page.getByLabel('Parts of the eye');
-  const lastCard = page.getByLabel('Thyroid eye disease');
-  await page.getByLabel('Presbyopia').waitFor();
+  const gallery = page.getByTestId('topic-list');
+  const firstCard = gallery.getByLabel('Parts of the eye');
+  const lastCard = gallery.getByLabel('Thyroid eye disease');
+  await gallery.getByLabel('Presbyopia').waitFor();
   const topCount = await page.getByTestId('topic-thumbnail').count();
 
-  await page
-    .getByTestId('topic-list')
-    .evaluate(list => list.scrollTo(0, list.scrollHeight));
+  await gallery.evaluate(list => list.scrollTo(0, list.scrollHeight));
   await lastCard.waitFor();
   await firstCard.waitFor({ state: 'detached' });
 

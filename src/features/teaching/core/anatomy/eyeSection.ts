@@ -12,6 +12,7 @@ import {
   BLOOD,
   CHOROID,
   FUNDUS,
+  LENS,
   NERVE,
   PAPER,
   RETINA,
@@ -174,6 +175,15 @@ export function drawEyeSection({
         }),
       ),
       drawGlow([-76, 0], [50, 84], RETINA.light, 0.5),
+      fillPath(
+        cavityPath,
+        createLinearGradient(
+          [-80, 0],
+          [-60, 0],
+          [0, AQUEOUS.base],
+          [1, AQUEOUS.base, 0],
+        ),
+      ),
       drawSoftLine(stretchPoints(sampleArc(86, -120, -50)), 16, WHITE, 0.22),
     ),
     outlinePath(
@@ -211,7 +221,7 @@ export function drawEyeSection({
             0.6,
           ),
         ),
-        WHITE,
+        LENS.deep,
         0.9,
       ),
     ),

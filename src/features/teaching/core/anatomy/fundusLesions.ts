@@ -132,7 +132,7 @@ export function drawNewVessels(
               center,
             ),
           ),
-          3,
+          5,
         ),
       );
     },

@@ -149,7 +149,9 @@ export function drawDiscFace(cupRatio: number): Shapes {
 export function drawDiscSection(isCupped: boolean): Shapes {
   const healthySurface = '-90,-10 -60,-12 -34,-14 -17,-8 -8,6 0,10';
   const surface = parseSpline(
-    isCupped ? '-90,-3 -60,-3 -41,-2 -34,10 -30,42 0,54' : healthySurface,
+    isCupped
+      ? '-90,-3 -60,-3 -41,-2 -34,10 -30,40 -16,51 0,54'
+      : healthySurface,
   );
   const formatFiber = (ratio: number): string =>
     isCupped

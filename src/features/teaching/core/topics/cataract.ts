@@ -114,7 +114,7 @@ export const TORIC_LENS: TopicContent = {
           { lens: { implant: 'clear' } },
           drawMeridianBeams(steepSystem, flatSystem),
           [
-            createTopLabel('Toric lens', [LENS_X, -28]),
+            createTopLabel('Toric lens', [LENS_X, -20]),
             createTopLabel('One sharp focus', [RETINA_RADIUS, -4]),
           ],
         );

@@ -64,7 +64,7 @@ export const EYE_PARTS: TopicContent = {
       name: 'Inside',
       draw: () =>
         composeSectionPicture(false, [
-          createTopLabel('Cornea', [-124, -30]),
+          createTopLabel('Cornea', [-126, -30]),
           createTopLabel('Iris', [-98, -38]),
           createTopLabel('White of the eye', [-10, -116]),
           createTopLabel('Retina', [62, -83]),
@@ -79,7 +79,7 @@ export const EYE_PARTS: TopicContent = {
       name: 'Front',
       draw: () =>
         composeFrontPicture({}, [
-          createTopLabel('Eyelashes', [-96, -34]),
+          createTopLabel('Eyelashes', [-96, -38]),
           createTopLabel('Pupil', [6, -4]),
           createTopLabel('Upper lid', [76, -52]),
           createBottomLabel('White of the eye', [-90, 14]),

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard, TextInput } from 'react-native';
 
 import { createFakeServices } from './fakes/createFakeServices';
 import {
@@ -140,5 +141,33 @@ describe('saving a calculation', () => {
     expect(await services.repository.listResults({ limit: 10 })).toHaveLength(
       1,
     );
+  });
+});
+
+describe('with the keyboard open', () => {
+  async function focusField(label) {
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+    await renderWithResult();
+    fireEvent(screen.getByLabelText(label), 'focus');
+  }
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('repeats the result above the keyboard', async () => {
+    await focusField('Sphere');
+    expect(screen.getAllByText(EXPECTED_HEADLINE)).toHaveLength(2);
+  });
+
+  it('moves to the following field on Next', async () => {
+    await focusField('Sphere');
+    await press('Next');
+    expect(
+      TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'],
+    ).toBe('Cylinder');
+  });
+
+  it('offers no Next on the last field', async () => {
+    await focusField('To');
+    expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
   });
 });

@@ -41,7 +41,7 @@ export function CalculatorScreen<FieldSet extends Fields>({
     params,
   );
   const evaluation = evaluateFields(definition.fields, texts);
-  const focus = useFieldFocus(evaluation.visibleFields.map(([name]) => name));
+  const focus = useFieldFocus(definition.fields);
   const outcome = resolveOutcome(definition, evaluation);
   const { result, pending } = outcome;
   const method = result?.method ?? definition.method;

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { findTool, useTools } from '../../hooks/useTools';
 import { ListRow } from '../ui/ListRow';
+import { memoizeByValue } from '../ui/memoizeByValue';
 import { RowGroup } from '../ui/RowGroup';
 import type { ToolLink } from './calculatorDefinition';
 
-export function ToolLinks({
+export const ToolLinks = memoizeByValue(function ToolLinksContent({
   links,
 }: {
   links: readonly ToolLink[];
@@ -31,4 +32,4 @@ export function ToolLinks({
       })}
     </RowGroup>
   );
-}
+});

@@ -10,8 +10,6 @@ export interface FieldInputProps {
   text: string;
   onChangeText: (text: string) => void;
   isFocused: boolean;
-  /** Every field's text, for an input whose pictures follow another answer. */
-  texts: FieldTexts;
   /** For a typed field to spread on its input, so that "Next" can reach it. */
   keyboardProps: {
     ref: Ref<TextInput>;

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Field, FieldTexts } from './field';
-import { createChoiceField } from './fields';
+import { spacing } from '../../theme';
 import { ChipGroup } from '../ui/ChipGroup';
 import type { Option } from '../ui/option';
 import { OptionCards } from '../ui/OptionCards';
 import { Typography } from '../ui/Typography';
-import { spacing } from '../../theme';
+import type { Field, FieldTexts } from './field';
+import { createChoiceField } from './fields';
+import { FieldTextsContext } from './FieldTextsContext';
 
 interface PictureFieldOptions<Value, TextValue> {
   /** Names the answer in a saved result. */
@@ -37,7 +38,7 @@ export function createPictureField<
       label,
       options: textOption ? [...options, textOption] : options,
     }),
-    renderInput: ({ text, texts, onChangeText }) => (
+    renderInput: ({ text, onChangeText }) => (
       <View style={!textOption && styles.spacedField}>
         <View style={styles.header}>
           <Typography
@@ -57,16 +58,20 @@ export function createPictureField<
             />
           )}
         </View>
-        <OptionCards<string>
-          label={label}
-          columnCount={columnCount}
-          options={options.map(option => ({
-            ...option,
-            picture: renderPicture(option, texts),
-          }))}
-          value={text}
-          onChange={onChangeText}
-        />
+        <FieldTextsContext.Consumer>
+          {texts => (
+            <OptionCards<string>
+              label={label}
+              columnCount={columnCount}
+              options={options.map(option => ({
+                ...option,
+                picture: renderPicture(option, texts),
+              }))}
+              value={text}
+              onChange={onChangeText}
+            />
+          )}
+        </FieldTextsContext.Consumer>
       </View>
     ),
   };

@@ -1,53 +1,57 @@
-import { useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
-import type { FieldInputProps } from './field';
+import type { FieldInputProps, Fields } from './field';
+
+export type GetKeyboardProps = (
+  fieldName: string,
+) => FieldInputProps['keyboardProps'];
 
 export interface FieldFocus {
   focusedName: string | null;
   hasNextField: boolean;
-  /** Closes the keyboard after the last typed field. */
+  /** Focuses the first typed field when none has the focus. */
   focusNextField: () => void;
-  getKeyboardProps: (fieldName: string) => FieldInputProps['keyboardProps'];
+  /** The same function on every render. */
+  getKeyboardProps: GetKeyboardProps;
 }
 
 /** Moves between typed fields, which the iOS decimal pad has no key for. */
-export function useFieldFocus(
-  visibleFieldNames: readonly string[],
-): FieldFocus {
-  const inputsRef = useRef(new Map<string, TextInput | null>());
+export function useFieldFocus(fields: Fields): FieldFocus {
   const [focusedName, setFocusedName] = useState<string | null>(null);
 
-  function findInputAfter(
-    fieldName: string | null,
-  ): TextInput | null | undefined {
-    const laterNames = visibleFieldNames.slice(
-      visibleFieldNames.indexOf(fieldName ?? '') + 1,
-    );
-    return laterNames.map(name => inputsRef.current.get(name)).find(Boolean);
-  }
+  const { findInputAfter, getKeyboardProps } = useMemo(() => {
+    const fieldNames = Object.keys(fields);
+    // Holds only the typed fields that are on screen.
+    const inputs = new Map<string, TextInput | undefined>();
 
-  function focusInputAfter(fieldName: string | null): void {
-    const input = findInputAfter(fieldName);
-    if (input) {
-      input.focus();
-    } else {
-      Keyboard.dismiss();
+    function findInput(previousName: string | null): TextInput | undefined {
+      const laterNames = fieldNames.slice(
+        fieldNames.indexOf(previousName ?? '') + 1,
+      );
+      return laterNames.map(name => inputs.get(name)).find(Boolean);
     }
-  }
 
-  return {
-    focusedName,
-    hasNextField: Boolean(findInputAfter(focusedName)),
-    focusNextField: () => focusInputAfter(focusedName),
-    getKeyboardProps: fieldName => ({
+    const createProps: GetKeyboardProps = fieldName => ({
       ref(input) {
-        inputsRef.current.set(fieldName, input);
+        inputs.set(fieldName, input ?? undefined);
       },
       onFocus: () => setFocusedName(fieldName),
       onBlur: () => setFocusedName(name => (name === fieldName ? null : name)),
-      onSubmitEditing: () => focusInputAfter(fieldName),
+      onSubmitEditing() {
+        const input = findInput(fieldName);
+        return input ? input.focus() : Keyboard.dismiss();
+      },
       submitBehavior: 'submit',
-    }),
+    });
+
+    return { findInputAfter: findInput, getKeyboardProps: createProps };
+  }, [fields]);
+
+  return {
+    focusedName,
+    hasNextField: findInputAfter(focusedName) !== undefined,
+    focusNextField: () => findInputAfter(focusedName)?.focus(),
+    getKeyboardProps,
   };
 }

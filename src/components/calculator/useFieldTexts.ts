@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useStore } from 'react-redux';
 import { z } from 'zod';
 
@@ -53,20 +53,23 @@ export function useFieldTexts(
     ...params,
   }));
 
-  function updateTexts(changes: FieldTexts): void {
-    setTexts(currentTexts => ({ ...currentTexts, ...changes }));
-    for (const [name, text] of Object.entries(changes)) {
-      const field = fields[name];
-      if (field?.preferenceKey && field.parse(text).status === 'valid') {
-        dispatch(
-          savePreference({
-            key: field.preferenceKey,
-            json: JSON.stringify(text),
-          }),
-        );
+  const updateTexts = useCallback(
+    (changes: FieldTexts) => {
+      setTexts(currentTexts => ({ ...currentTexts, ...changes }));
+      for (const [name, text] of Object.entries(changes)) {
+        const field = fields[name];
+        if (field?.preferenceKey && field.parse(text).status === 'valid') {
+          dispatch(
+            savePreference({
+              key: field.preferenceKey,
+              json: JSON.stringify(text),
+            }),
+          );
+        }
       }
-    }
-  }
+    },
+    [dispatch, fields],
+  );
 
   return {
     texts,

@@ -6,12 +6,13 @@ import { spacing } from '../../theme';
 import type { VectorDrawing } from '../../types/result';
 import { DiagramText } from '../ui/DiagramText';
 import { Illustration } from '../ui/Illustration';
+import { memoizeByValue } from '../ui/memoizeByValue';
 import { Typography } from '../ui/Typography';
 
 /** Moves a baseline so that digits and capitals are centred on their y. */
 const BASELINE_OFFSET_EM = 0.35;
 
-export function DrawingView({
+export const DrawingView = memoizeByValue(function DrawingViewContent({
   drawing,
 }: {
   drawing: VectorDrawing;
@@ -64,7 +65,7 @@ export function DrawingView({
       </Typography>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figure: { gap: spacing.sm },

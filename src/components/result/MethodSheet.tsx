@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { MethodSource } from '../../types/result';
 import { ListRow } from '../ui/ListRow';
+import { memoizeByValue } from '../ui/memoizeByValue';
 import { RowGroup } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
 import { MethodDetails } from './MethodDetails';
@@ -26,7 +27,11 @@ export function MethodSheet({
 }
 
 /** A row that opens the method sheet. */
-export function MethodRow({ method }: { method: MethodSource }): ReactElement {
+export const MethodRow = memoizeByValue(function MethodRowContent({
+  method,
+}: {
+  method: MethodSource;
+}): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -45,4 +50,4 @@ export function MethodRow({ method }: { method: MethodSource }): ReactElement {
       />
     </>
   );
-}
+});

@@ -9,6 +9,7 @@ import {
 import { spacing } from '../../theme';
 import type { MethodSource, ResultSummary } from '../../types/result';
 import { EspressoCard } from '../ui/EspressoCard';
+import { memoizeByValue } from '../ui/memoizeByValue';
 import { Typography, type TypographyProps } from '../ui/Typography';
 import { ReadingsPanel } from './ReadingsPanel';
 
@@ -24,7 +25,7 @@ function chooseValueVariant(value: string): TypographyProps['variant'] {
   return value.length <= 24 ? 'title' : 'subtitle';
 }
 
-export function ResultCard({
+export const ResultCard = memoizeByValue(function ResultCardContent({
   summary,
   verification,
 }: ResultCardProps): ReactElement {
@@ -74,7 +75,7 @@ export function ResultCard({
       </View>
     </EspressoCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 12 },

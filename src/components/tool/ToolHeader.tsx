@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
 import type { ToolDefinition } from '../../types/tool';
+import { memoizeByValue } from '../ui/memoizeByValue';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { FavoriteButton } from './FavoriteButton';
 
-export function ToolHeader({
+export const ToolHeader = memoizeByValue(function ToolHeaderContent({
   tool,
   onBack,
 }: {
@@ -18,4 +19,4 @@ export function ToolHeader({
       action={<FavoriteButton tool={tool} hasOutline />}
     />
   );
-}
+});

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
+import { memoizeByValue } from './memoizeByValue';
 import { Typography } from './Typography';
 
-export function BulletList({
+export const BulletList = memoizeByValue(function BulletListContent({
   items,
 }: {
   items: readonly string[];
@@ -23,7 +24,7 @@ export function BulletList({
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { gap: 6 },

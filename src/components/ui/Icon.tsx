@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import type { IconSource } from '../../types/icon';
+import { memoizeByValue } from './memoizeByValue';
 import { useToneColors } from './ToneContext';
 
 interface IconProps {
@@ -13,7 +14,11 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the label. */
-export function Icon({ source, size = 22, color }: IconProps): ReactElement {
+export const Icon = memoizeByValue(function IconContent({
+  source,
+  size = 22,
+  color,
+}: IconProps): ReactElement {
   const { accent } = useToneColors();
   const iconColor = color ?? accent;
   if (typeof source === 'string') {
@@ -36,4 +41,4 @@ export function Icon({ source, size = 22, color }: IconProps): ReactElement {
       )}
     </Svg>
   );
-}
+});

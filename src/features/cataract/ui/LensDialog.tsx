@@ -51,7 +51,7 @@ export function LensDialog({
     editedLens ? convertToTexts(editedLens) : newLensTexts,
   );
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const focus = useFieldFocus(LENS_CONSTANT_NAMES);
+  const focus = useFieldFocus(CONSTANT_FIELDS);
   const { run, isPending, hasFailed } = useAsyncAction(onSave);
 
   const { visibleFields, values } = evaluateFields(CONSTANT_FIELDS, texts);

@@ -7,7 +7,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { FieldTexts } from '../../../components/calculator/field';
+import { FieldTextsContext } from '../../../components/calculator/FieldTextsContext';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
@@ -31,14 +31,11 @@ const TYPED_LENS_OPTION = { value: '', label: 'Other lens' };
 interface LensPickerProps {
   /** The picked lens as `serializeNamedLens` writes it. */
   text: string;
-  /** The form's typed constants, which a new lens starts from. */
-  typedTexts: FieldTexts;
   onChangeText: (text: string) => void;
 }
 
 export function LensPicker({
   text,
-  typedTexts,
   onChangeText,
 }: LensPickerProps): ReactElement {
   const { repository } = useServices();
@@ -150,13 +147,18 @@ export function LensPicker({
         )}
       </View>
       {(dialog === 'add' || dialog === 'edit') && (
-        <LensDialog
-          editedLens={dialog === 'edit' ? pickedLens : undefined}
-          newLensTexts={pickedLens ? {} : typedTexts}
-          lenses={lenses}
-          onSave={saveLens}
-          onCancel={closeDialog}
-        />
+        // A new lens starts from the form's typed constants.
+        <FieldTextsContext.Consumer>
+          {typedTexts => (
+            <LensDialog
+              editedLens={dialog === 'edit' ? pickedLens : undefined}
+              newLensTexts={pickedLens ? {} : typedTexts}
+              lenses={lenses}
+              onSave={saveLens}
+              onCancel={closeDialog}
+            />
+          )}
+        </FieldTextsContext.Consumer>
       )}
       {dialog === 'delete' && pickedLens && (
         <DestructiveDialog

@@ -39,8 +39,8 @@ function createNamedLensField(
           : null,
       };
     },
-    renderInput: ({ text, texts, onChangeText }) => (
-      <LensPicker text={text} typedTexts={texts} onChangeText={onChangeText} />
+    renderInput: ({ text, onChangeText }) => (
+      <LensPicker text={text} onChangeText={onChangeText} />
     ),
   };
 }

@@ -8,6 +8,7 @@ import {
   createChoiceField,
   createNumberField,
 } from '../../../components/calculator/fields';
+import { FieldTextsContext } from '../../../components/calculator/FieldTextsContext';
 import {
   standardizeKeratometry,
   type Keratometry,
@@ -64,7 +65,11 @@ function createKeratometryField(
   return {
     ...standardField,
     parse: (text, texts) => selectField(texts).parse(text),
-    renderInput: props => selectField(props.texts).renderInput(props),
+    renderInput: props => (
+      <FieldTextsContext.Consumer>
+        {texts => selectField(texts).renderInput(props)}
+      </FieldTextsContext.Consumer>
+    ),
   };
 }
 

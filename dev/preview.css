@@ -88,3 +88,9 @@ body {
   white-space: pre-wrap;
   font: inherit;
 }
+
+/* Gesture Handler wraps its child in display: contents, which offsets the zoom's centre. */
+[data-testid='teaching-stage'] > div:first-child {
+  display: flex !important;
+  flex: 1;
+}

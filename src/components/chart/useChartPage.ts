@@ -44,9 +44,10 @@ export function useChartPage(
   ]);
   const isScoring = request.firstScoredIndex !== undefined;
   const showsAnswers =
-    page && isAnswerKeyLegible(page, distance.distanceMm, scale)
+    page !== null &&
+    (isAnswerKeyLegible(page, distance.distanceMm, scale)
       ? choice?.pageKey === pageKey && choice.showsAnswers
-      : (choice?.showsAnswers ?? isScoring);
+      : (choice?.showsAnswers ?? isScoring));
 
   return {
     setFieldSize,
@@ -57,6 +58,7 @@ export function useChartPage(
       icon: 'eye-outline',
       label: 'Answers',
       isActive: showsAnswers,
+      isDisabled: !page,
       onPress: () => setChoice({ showsAnswers: !showsAnswers, pageKey }),
     },
   };

@@ -84,7 +84,9 @@ it('mounts only the thumbnails in or next to the visible area', async () => {
   await gallery.getByLabel('Presbyopia').waitFor();
   const topCount = await page.getByTestId('topic-thumbnail').count();
 
-  await gallery.evaluate(list => list.scrollTo(0, list.scrollHeight));
+  await gallery.evaluate(list => {
+    list.scrollTop = list.scrollHeight;
+  });
   await lastCard.waitFor();
   await firstCard.waitFor({ state: 'detached' });
 

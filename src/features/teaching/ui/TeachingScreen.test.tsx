@@ -114,7 +114,7 @@ describe('viewer', () => {
     await openTopic('myopia');
     expect(screen.UNSAFE_queryByType(LabelLayer)).not.toBeNull();
 
-    await press('Labels', 'switch');
+    await press('Labels');
     await press('Next topic');
 
     expect(screen.UNSAFE_queryByType(LabelLayer)).toBeNull();
@@ -149,7 +149,7 @@ describe('viewer', () => {
 
   it('clears a drawing', async () => {
     await openTopic('myopia');
-    await press('Draw', 'switch');
+    await press('Draw');
     drawStroke();
     expect(screen.getByTestId('marker-strokes')).toBeTruthy();
 
@@ -160,7 +160,7 @@ describe('viewer', () => {
 
   it('keeps a drawing with the view that it was made on', async () => {
     await openTopic('myopia');
-    await press('Draw', 'switch');
+    await press('Draw');
     drawStroke();
 
     await choose('Glasses');

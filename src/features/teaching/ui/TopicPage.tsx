@@ -10,7 +10,7 @@ import type { Topic } from '../core/topicCatalog';
 import { TOPIC_CONTENTS } from '../core/topicContents';
 import { PictureStage } from './PictureStage';
 import { TopicPanel } from './TopicPanel';
-import { ToolbarButton, ViewerToolbar } from './ViewerToolbar';
+import { ViewerToolbar } from './ViewerToolbar';
 
 const MIN_PANEL_WIDTH = 300;
 const MIN_PANEL_HEIGHT = 176;
@@ -106,26 +106,29 @@ export function TopicPage({
           onViewChange={setViewIndex}
           onSeverityChange={setSeverity}
         />
-        <ViewerToolbar {...navigationProps}>
-          <ToolbarButton
-            label="Labels"
-            icon={showsLabels ? 'pricetag' : 'pricetag-outline'}
-            isOn={showsLabels}
-            onPress={onToggleLabels}
-          />
-          <ToolbarButton
-            label="Draw"
-            icon={isDrawing ? 'brush' : 'brush-outline'}
-            isOn={isDrawing}
-            onPress={() => setIsDrawing(!isDrawing)}
-          />
-          <ToolbarButton
-            label="Clear"
-            icon="trash-outline"
-            isDisabled={strokes.length === 0}
-            onPress={() => updateStrokes(() => NO_STROKES)}
-          />
-        </ViewerToolbar>
+        <ViewerToolbar
+          {...navigationProps}
+          actions={[
+            {
+              label: 'Labels',
+              icon: showsLabels ? 'pricetag' : 'pricetag-outline',
+              isActive: showsLabels,
+              onPress: onToggleLabels,
+            },
+            {
+              label: 'Draw',
+              icon: isDrawing ? 'brush' : 'brush-outline',
+              isActive: isDrawing,
+              onPress: () => setIsDrawing(!isDrawing),
+            },
+            {
+              label: 'Clear',
+              icon: 'trash-outline',
+              isDisabled: strokes.length === 0,
+              onPress: () => updateStrokes(() => NO_STROKES),
+            },
+          ]}
+        />
       </View>
     </View>
   );

@@ -48,20 +48,27 @@ export function listPowerWarnings({
   ];
 }
 
-/** Prompts to repeat a measurement in an adult eye. */
-export function listAdultWarnings(plan: LensPlan): string[] {
-  const { axialLengthMm, targetRefractionD, hasMyopicLaser } = plan;
-  const keratometryD = roundToHundredths(plan.meanKeratometryD);
+/** Prompts to repeat a measurement that is unusual at any age. */
+export function listMeasurementWarnings(plan: LensPlan): string[] {
   const astigmatismD = roundToHundredths(plan.astigmatismD);
   return keepMessages([
-    axialLengthMm < 22 && 'Axial length is under 22 mm. Recheck it.',
-    axialLengthMm > 25 && 'Axial length is over 25 mm. Recheck it.',
-    keratometryD < 41 &&
-      !hasMyopicLaser &&
+    plan.axialLengthMm > 25 && 'Axial length is over 25 mm. Recheck it.',
+    roundToHundredths(plan.meanKeratometryD) < 41 &&
+      !plan.hasMyopicLaser &&
       'Mean K is under 41 D. Recheck it, and ask about refractive surgery.',
-    keratometryD > 47 && 'Mean K is over 47 D. Recheck it.',
     astigmatismD > 2.5 &&
       `Corneal astigmatism is ${formatDiopters(astigmatismD)}. Recheck K1 and K2.`,
+  ]);
+}
+
+/** Adds the short eye, steep cornea and hyperopic target that are usual in a child. */
+export function listAdultWarnings(plan: LensPlan): string[] {
+  const { axialLengthMm, meanKeratometryD, targetRefractionD } = plan;
+  return keepMessages([
+    axialLengthMm < 22 && 'Axial length is under 22 mm. Recheck it.',
+    ...listMeasurementWarnings(plan),
+    roundToHundredths(meanKeratometryD) > 47 &&
+      'Mean K is over 47 D. Recheck it.',
     (targetRefractionD < -3 || targetRefractionD > 1) &&
       `A target of ${formatSignedDiopters(targetRefractionD)} is unusual in an adult. Check its sign.`,
   ]);

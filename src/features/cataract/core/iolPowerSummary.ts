@@ -82,6 +82,9 @@ export function summarizeOneEye(
     warnings: listWarnings(comparison),
     tables: [createRefractionTable('Predicted refraction', comparison)],
     notes: [
+      ...(plan.hasMyopicLaser
+        ? []
+        : ['Assumes no previous refractive surgery.']),
       ...listFormulaNotes(comparison),
       `Calculated with ${formatMeanKeratometry(plan.meanKeratometryD)}.`,
       NEWER_FORMULAS_NOTE,
@@ -146,6 +149,11 @@ export function summarizeBothEyes(
       ),
     ],
     notes: [
+      ...eyes
+        .filter(({ comparison }) => !comparison.plan.hasMyopicLaser)
+        .map(
+          ({ label }) => `${label}: assumes no previous refractive surgery.`,
+        ),
       ...new Set([...listFormulaNotes(right), ...listFormulaNotes(left)]),
       ...eyes.map(
         ({ label, comparison }) =>

@@ -98,6 +98,7 @@ export const PEDIATRIC_IOL_METHOD: MethodSource = {
     'The large figure is Holladay 1 at the Wilson and Trivedi target, unless you enter your own.',
     'A month is 30.44 days. The IATS target applies up to day 209.',
     'Axial lengths from 15 mm are accepted, with a warning under 18 mm. The adult warnings for a short eye and a steep cornea do not apply.',
+    'The result asks for a recheck at an axial length over 25 mm, a mean K under 41 D, astigmatism over 2.5 D, or a myopic target where the table’s is hyperopic.',
     KERATOMETRY_RULE,
     POWER_TABLE_RULE,
     SRK_T_RULE,

@@ -6,7 +6,7 @@ import { formatDecimal, formatSigned } from '../../../core/formatNumber';
 import { formatResultTitle } from '../../../core/resultTitle';
 import type { Eye } from '../../../types/records';
 import type { DataTable, ResultSummary } from '../../../types/result';
-import { listPowerWarnings } from './biometryWarnings';
+import { listMeasurementWarnings, listPowerWarnings } from './biometryWarnings';
 import {
   createRefractionTable,
   formatLens,
@@ -96,6 +96,12 @@ export function summarizePediatricPower({
     warnings: [
       ...(plan.axialLengthMm < 18
         ? ['Axial length is under 18 mm, outside the formulas’ usual range.']
+        : []),
+      ...listMeasurementWarnings(plan),
+      ...(plan.targetRefractionD < 0 && wilsonTargetD > 0
+        ? [
+            'Your target is myopic, and the target by age is hyperopic. Check its sign.',
+          ]
         : []),
       ...listPowerWarnings(comparison),
     ],

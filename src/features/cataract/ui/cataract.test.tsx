@@ -79,6 +79,31 @@ describe('iol-power', () => {
     expectHeadline('Lens power · Right eye: 14.00 D');
   });
 
+  it.each([
+    [{}, ['Assumes no previous refractive surgery.']],
+    [{ rightCornealSurgery: 'myopicLaser' }, []],
+    [
+      {
+        eye: 'both',
+        leftAxialLengthMm: '27',
+        leftMeanKeratometryD: '38',
+        leftCornealSurgery: 'myopicLaser',
+      },
+      ['Right eye: assumes no previous refractive surgery.'],
+    ],
+  ])(
+    'states the assumed surgical history for %j',
+    async (params, expectedNotes) => {
+      const services = await renderTool('iol-power', {
+        params: { ...LONG_RIGHT_EYE, ...params },
+      });
+      const { notes } = (await saveWithLabel(services, 'Plan')).content.outputs;
+      expect(notes.filter(note => /refractive surgery/.test(note))).toEqual(
+        expectedNotes,
+      );
+    },
+  );
+
   it('does not move a measurement to the other eye', async () => {
     await renderTool('iol-power', { params: LONG_RIGHT_EYE });
     await choose('Left eye');
@@ -131,6 +156,34 @@ describe('iol-power', () => {
 });
 
 describe('pediatric-iol', () => {
+  it.each([
+    [{}, []],
+    [{ axialLengthMm: '28' }, [/over 25 mm/]],
+    [{ k1D: '38', k2D: '38' }, [/under 41 D/]],
+    [{ k1D: '45', k2D: '49' }, [/astigmatism is 4.00 D/]],
+    [{ targetRefractionD: '-5' }, [/Check its sign/]],
+  ])(
+    'asks for a recheck of %j only as expected at 3 years',
+    async (changes, expectedPatterns) => {
+      const services = await renderTool('pediatric-iol', {
+        params: {
+          eye: 'left',
+          ageYears: '3',
+          axialLengthMm: '21',
+          k1D: '47',
+          k2D: '48',
+          aConstant: '118.4',
+          ...changes,
+        },
+      });
+      const { warnings } = (await saveWithLabel(services, 'Plan')).content
+        .outputs;
+      expect(warnings.filter(warning => /Recheck|sign/.test(warning))).toEqual(
+        expectedPatterns.map(pattern => expect.stringMatching(pattern)),
+      );
+    },
+  );
+
   it('waits for the months of a child under 1 year', async () => {
     await renderTool('pediatric-iol', {
       params: {
@@ -173,6 +226,21 @@ describe('toric-rotation', () => {
     expect(
       (await saveWithLabel(services, 'Toric')).content.outputs.drawings,
     ).toHaveLength(1);
+  });
+
+  it('does not ignore an incision whose flattening is empty', async () => {
+    await renderTool('toric-rotation', {
+      params: {
+        eye: 'left',
+        source: 'keratometry',
+        iolAxisDeg: '95',
+        iolCylinderAtCorneaD: '2',
+        cornealCylinderD: '2',
+        steepMeridianDeg: '90',
+        incisionMeridianDeg: '120',
+      },
+    });
+    expectBlocked(/Enter the incision’s flattening/);
   });
 
   it('says when a rotation offers little benefit', async () => {

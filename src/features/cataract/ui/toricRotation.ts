@@ -137,6 +137,11 @@ function calculateFromKeratometry(
   if (siaD > 0 && incisionMeridianDeg === undefined) {
     return { blockedMessage: 'Enter the meridian of the incision.' };
   }
+  if (values.siaD === undefined && incisionMeridianDeg !== undefined) {
+    return {
+      blockedMessage: 'Enter the incision’s flattening, or clear its meridian.',
+    };
+  }
   const cornea = {
     cylinderD: requireDefined(values.cornealCylinderD, 'cornealCylinderD'),
     steepMeridianDeg: requireDefined(

@@ -1,21 +1,26 @@
-import { roundToStep } from '../../../core/math';
 import type { Prescription } from '../../../core/prescription';
 import { removeRoundingError } from '../../../core/removeRoundingError';
+import { roundAwayFromZero } from '../../../core/roundAwayFromZero';
 
-/** Rounds to 0.25 D. A tie goes away from zero, so that plus and minus powers round alike. */
+const LENS_STEP_D = 0.25;
+
+/** A tie goes away from zero, so that plus and minus powers round alike. */
 export function roundToLensStepD(powerD: number): number {
-  const magnitudeD = roundToStep(removeRoundingError(Math.abs(powerD)), 0.25);
-  return powerD < 0 ? 0 - magnitudeD : magnitudeD;
+  return (
+    LENS_STEP_D * roundAwayFromZero(removeRoundingError(powerD) / LENS_STEP_D)
+  );
 }
 
+/** Rounds each principal meridian, so that plus and minus cylinder forms give the same lens. */
 export function roundPrescription({
   sphereD,
   cylinderD,
   axisDeg,
 }: Prescription): Prescription {
+  const roundedSphereD = roundToLensStepD(sphereD);
   return {
-    sphereD: roundToLensStepD(sphereD),
-    cylinderD: roundToLensStepD(cylinderD),
+    sphereD: roundedSphereD,
+    cylinderD: roundToLensStepD(sphereD + cylinderD) - roundedSphereD,
     axisDeg,
   };
 }

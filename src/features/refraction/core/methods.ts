@@ -88,7 +88,7 @@ export const PRESCRIPTION_METHOD: MethodSource = {
     'F′ = F ÷ (1 − d × F), where d is the move towards the eye in metres',
   ],
   appRules: [
-    'Converted powers are shown to 0.01 D. The nearest 0.25 D step rounds the sphere and the cylinder separately.',
+    'Converted powers are shown to 0.01 D. The nearest 0.25 D step rounds each meridian, so plus and minus cylinder give the same lens.',
     'A conversion that would exceed 50 D in either meridian gives no result.',
   ],
   citations: [CLINICAL_OPTICS_CITATION],

@@ -3,7 +3,7 @@ import {
   listOpticsExamples,
 } from '../../../../test/fixtures/opticsExamples';
 import { calculateKestenbaumAdd } from './kestenbaumAdd';
-import { roundToLensStepD } from './lensStep';
+import { roundPrescription, roundToLensStepD } from './lensStep';
 import {
   calculateHofstetterAmplitudes,
   calculateNearAddD,
@@ -25,6 +25,25 @@ describe('roundToLensStepD', () => {
   ])('rounds %p to %p', (powerD, expectedPowerD) => {
     expect(roundToLensStepD(powerD)).toBe(expectedPowerD);
   });
+});
+
+describe('roundPrescription', () => {
+  // Both rows have principal meridians of −7.12 and −8.39 D.
+  it.each([
+    [
+      { sphereD: -7.12, cylinderD: -1.27, axisDeg: 10 },
+      { sphereD: -7, cylinderD: -1.5, axisDeg: 10 },
+    ],
+    [
+      { sphereD: -8.39, cylinderD: 1.27, axisDeg: 100 },
+      { sphereD: -8.5, cylinderD: 1.5, axisDeg: 100 },
+    ],
+  ])(
+    'rounds %j to the same lens as its transposition',
+    (prescription, expectedPrescription) => {
+      expect(roundPrescription(prescription)).toEqual(expectedPrescription);
+    },
+  );
 });
 
 describe('retinoscopy', () => {

@@ -5,7 +5,7 @@ import type { DataTable } from '../../../types/result';
 export const MIN_CHART_AGE_MONTHS = 36;
 
 export interface AcuityPair {
-  /** Snellen acuities are compared as whole lines, and letter-scored logMAR unrounded. */
+  /** The difference between the eyes is in whole lines for Snellen, and unrounded for logMAR. */
   notation: 'snellen' | 'logMar';
   logMars: Record<Eye, number>;
 }

@@ -5,7 +5,7 @@ import { AGE_BANDS, createThresholdTable } from './glassesThresholds';
 import { ETROP_TABLE } from './rop';
 
 const LINE_RULE =
-  'A Snellen acuity is taken as the nearest chart line, so 6/9, 20/30 and 20/32 are the same line. For logMAR, two lines means 0.20 or more before rounding.';
+  'A Snellen acuity is taken as the nearest chart line, so 6/9, 20/30 and 20/32 are the same line. For logMAR, two lines means 0.20 or more before rounding; the limit for age and the severity use the nearest line.';
 
 export const AMBLYOPIA_METHOD: MethodSource = {
   name: 'AAO criteria and PEDIG trials',

@@ -51,6 +51,11 @@ export function findDiameterNorm(ageMonths: number): DiameterNorm | undefined {
   return DIAMETER_NORMS.find(norm => ageMonths < norm.endAgeMonths);
 }
 
+/** False from 1 to 11 months, where the usual range is the span of two published ranges. */
+export function hasPublishedRange(ageMonths: number): boolean {
+  return ageMonths < 1 || ageMonths >= 12;
+}
+
 export function classifyDiameter(
   norm: DiameterNorm,
   diameterMm: number,

@@ -43,7 +43,7 @@ export const CORNEAL_DIAMETER_METHOD: MethodSource = {
   tables: [createDiameterTable(), DIAMETER_LIMIT_TABLE],
   appRules: [
     'Newborn means under 1 month, and a child is under 18 years.',
-    'From 1 to 11 months the usual range spans the newborn and 1-year ranges, and the newborn limit for microcornea applies.',
+    'From 1 to 11 months the usual range spans the newborn and 1-year ranges, and the newborn limit for microcornea applies. A diameter under 10 mm or above 10.5 mm carries a warning.',
     'A large cornea in a child prompts the exclusion of glaucoma first.',
   ],
   citations: [

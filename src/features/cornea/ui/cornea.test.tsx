@@ -31,6 +31,14 @@ describe('ectasia risk', () => {
     });
   });
 
+  it('does not clear an eye for surgery on a low score', async () => {
+    const { description } = await saveOutputs({
+      cornealThicknessUm: '485',
+      ablationDepthUm: '70',
+    });
+    expect(description).toBe('Low risk by the score.');
+  });
+
   it('does not let a low score reassure at 40% of tissue altered', async () => {
     const { alert, description } = await saveOutputs({
       ablationDepthUm: '110',
@@ -93,6 +101,27 @@ describe('corneal diameter', () => {
     await renderTool('corneal-diameter', { params });
     expect(screen.getByText(/Exclude glaucoma/)).toBeOnTheScreen();
   });
+
+  it.each([
+    ['11', '9.6', [/range of microcornea/]],
+    ['1', '11.4', [/exclude glaucoma/]],
+    ['6', '10.2', []],
+  ])(
+    'claims no usual range at %s months for %s mm',
+    async (ageExtraMonths, cornealDiameterMm, expectedPatterns) => {
+      const services = await renderTool('corneal-diameter', {
+        params: { ...params, ageYears: '0', ageExtraMonths, cornealDiameterMm },
+      });
+      expect(
+        (await saveWithLabel(services, 'Infant')).content.outputs,
+      ).toMatchObject({
+        description: expect.stringMatching(/no range for this age/),
+        warnings: expectedPatterns.map(pattern =>
+          expect.stringMatching(pattern),
+        ),
+      });
+    },
+  );
 
   it('does not assume a newborn when the months are empty', async () => {
     await renderTool('corneal-diameter', {

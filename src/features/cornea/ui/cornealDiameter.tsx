@@ -9,6 +9,7 @@ import { createBandScaleDrawing } from '../../../components/result/bandScaleDraw
 import { DataTableView } from '../../../components/ui/DataTableView';
 import { EYE_LABELS } from '../../../core/eye';
 import { formatCompact } from '../../../core/formatNumber';
+import { requireDefined } from '../../../core/requireDefined';
 import type { ResultSummary, VectorDrawing } from '../../../types/result';
 import {
   ADULT_AGE_MONTHS,
@@ -17,6 +18,7 @@ import {
   DIAMETER_LIMIT_TABLE,
   findDiameterNorm,
   formatUsualRange,
+  hasPublishedRange,
   MAX_DIAMETER_AGE_YEARS,
   meetsGlaucomaCriterion,
   type DiameterClass,
@@ -31,6 +33,20 @@ const DESCRIPTIONS: Record<DiameterClass, string> = {
   large: 'Outside the usual range for this age, on the large side.',
   megalocornea: 'In the range of megalocornea.',
 };
+
+/** The span for 1 to 11 months includes diameters that are abnormal at either end of it. */
+function listInfantWarnings(diameterMm: number): string[] {
+  const { usualMaxMm } = requireDefined(findDiameterNorm(0), 'newborn norm');
+  const { microcorneaMm } = requireDefined(findDiameterNorm(12), '1-year norm');
+  if (diameterMm < microcorneaMm) {
+    return [
+      `After the newborn period, under ${microcorneaMm} mm is in the range of microcornea.`,
+    ];
+  }
+  return diameterMm > usualMaxMm
+    ? ['This is above the newborn range. In a young infant, exclude glaucoma.']
+    : [];
+}
 
 function describeDiameter(
   ageMonths: number,
@@ -58,6 +74,18 @@ function describeDiameter(
     return {
       description,
       alert: 'Exclude glaucoma first: this is a large cornea in a child.',
+    };
+  }
+  if (
+    !hasPublishedRange(ageMonths) &&
+    (diameterClass === 'usual' || diameterClass === 'small')
+  ) {
+    return {
+      description:
+        diameterClass === 'usual'
+          ? 'Within the span of the newborn and 1-year ranges. The sources give no range for this age.'
+          : description,
+      warnings: listInfantWarnings(diameterMm),
     };
   }
   return {

@@ -6,6 +6,7 @@ import {
   calculateEctasiaRiskScore,
   RISK_CATEGORIES,
   type EctasiaRiskInputs,
+  type RiskCategory,
 } from '../core/ectasiaRiskScore';
 import {
   BED_LIMITS_UM,
@@ -44,6 +45,20 @@ function describeHazards(
   return { alert: alerts.length > 0 ? alerts.join(' ') : undefined, warnings };
 }
 
+/** The advice for a low score is left out, because on a result it reads as clearance for surgery. */
+function describeRisk(
+  riskCategory: RiskCategory,
+  hasHighTissueRisk: boolean,
+): string {
+  const { label, advice } = RISK_CATEGORIES[riskCategory];
+  if (hasHighTissueRisk && riskCategory !== 'high') {
+    return `${label} risk by the score, but high risk by tissue altered.`;
+  }
+  return riskCategory === 'low'
+    ? `${label} risk by the score.`
+    : `${label} risk by the score. The authors’ advice: ${advice}.`;
+}
+
 export function createLasikSummary(
   plan: AblationPlan,
   inputs: Pick<
@@ -58,14 +73,10 @@ export function createLasikSummary(
     residualStromalBedUm,
     cornealThicknessUm: plan.layers.cornealThicknessUm,
   });
-  const { label, advice } = RISK_CATEGORIES[riskCategory];
   return {
     title: `Randleman score · ${EYE_LABELS[plan.eye]}`,
     value: formatCount(totalPoints, 'point'),
-    description:
-      isHighRisk && riskCategory !== 'high'
-        ? `${label} risk by the score, but high risk by tissue altered.`
-        : `${label} risk by the score. The authors’ advice: ${advice}.`,
+    description: describeRisk(riskCategory, isHighRisk),
     readings: [
       {
         label: 'Tissue altered',

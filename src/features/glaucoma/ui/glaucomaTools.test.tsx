@@ -65,6 +65,14 @@ describe('pressure correction', () => {
     },
   );
 
+  it('states the exclusions when the cornea is not marked as altered', async () => {
+    const services = await renderTool('iop-correction', { params });
+    const { content } = await saveWithLabel(services, 'Case A');
+    expect(content.outputs.notes).toContainEqual(
+      expect.stringMatching(/not valid after refractive surgery/),
+    );
+  });
+
   it('gives no number for an altered cornea', async () => {
     await renderTool('iop-correction', { params });
     await press('Altered cornea', 'checkbox');

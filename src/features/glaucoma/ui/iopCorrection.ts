@@ -21,6 +21,9 @@ import {
   THICKNESS_RANGE_UM,
 } from '../core/thicknessCorrection';
 
+const ALTERED_CORNEA_MESSAGE =
+  'Thickness corrections are not valid after refractive surgery, or with oedema, scarring or keratoconus.';
+
 export default createCalculatorScreen({
   method: IOP_CORRECTION_METHOD,
   fields: {
@@ -42,10 +45,7 @@ export default createCalculatorScreen({
   },
   calculate({ eye, hasAlteredCornea, ...inputs }) {
     if (hasAlteredCornea) {
-      return {
-        blockedMessage:
-          'Thickness corrections are not valid after refractive surgery, or with oedema, scarring or keratoconus.',
-      };
+      return { blockedMessage: ALTERED_CORNEA_MESSAGE };
     }
     const corrections = CORRECTION_METHOD_IDS.map(methodId => ({
       ...CORRECTION_METHODS[methodId],
@@ -84,7 +84,7 @@ export default createCalculatorScreen({
             ]),
           },
         ],
-        notes: ['For applanation pressures only.'],
+        notes: ['For applanation pressures only.', ALTERED_CORNEA_MESSAGE],
       },
     };
   },

@@ -35,10 +35,11 @@ export const AMD_SCOPE =
 
 export const AMD_METHOD: MethodSource = {
   name: 'Beckman classification',
-  verification: 'crossChecked',
+  verification: 'unchecked',
   paragraphs: [
     `${AMD_SCOPE} The most severe level applies.`,
     'Atrophy that spares the centre is late disease here, and intermediate in AREDS.',
+    'The definition of intermediate AMD has not been compared in full with the source.',
   ],
   tables: [AMD_TABLE],
   appRules: [

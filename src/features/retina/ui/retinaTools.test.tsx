@@ -75,6 +75,20 @@ describe('macular degeneration stages', () => {
     ).toBeOnTheScreen();
   });
 
+  it('marks the intermediate level as unchecked', async () => {
+    await renderTool('amd-classification', {
+      params: {
+        eye: 'left',
+        largestDrusen: 'medium',
+        pigment: 'present',
+        lateSigns: 'none',
+      },
+    });
+    expect(
+      screen.getByText(/Check against the cited source/),
+    ).toBeOnTheScreen();
+  });
+
   it('does not classify a pigmentary abnormality with small drusen', async () => {
     await renderTool('amd-classification', {
       params: {

@@ -1,10 +1,10 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { getCameraDevice } from 'react-native-vision-camera';
 
 import { nativeCamera } from './nativeCamera';
 import DeviceOptics from './specs/NativeDeviceOptics';
 
+const mockGetDefaultCamera = jest.fn();
 const mockCapturePhotoToFile = jest.fn(async () => ({
   filePath: '/tmp/a.jpg',
 }));
@@ -15,13 +15,16 @@ jest.mock('./specs/NativeDeviceOptics', () => ({
 }));
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'VisionCameraView',
-  VisionCamera: { createDeviceFactory: async () => ({}) },
-  getCameraDevice: jest.fn(),
+  VisionCamera: {
+    createDeviceFactory: async () => ({
+      getDefaultCamera: mockGetDefaultCamera,
+    }),
+  },
   usePhotoOutput: () => ({ capturePhotoToFile: mockCapturePhotoToFile }),
 }));
 
 async function renderCamera(device, zoomFactor = undefined) {
-  getCameraDevice.mockReturnValue(device);
+  mockGetDefaultCamera.mockReturnValue(device);
   const props = {
     ref: createRef(),
     onReady: jest.fn(),
@@ -41,6 +44,8 @@ async function renderCamera(device, zoomFactor = undefined) {
   return props;
 }
 
+const getViewProps = () => screen.UNSAFE_getByType('VisionCameraView').props;
+
 const FRONT_DEVICE = {
   id: '1',
   position: 'front',
@@ -51,7 +56,7 @@ const FRONT_DEVICE = {
 
 it('turns mirroring off and follows the interface orientation', async () => {
   await renderCamera(FRONT_DEVICE);
-  expect(screen.UNSAFE_getByType('VisionCameraView').props).toMatchObject({
+  expect(getViewProps()).toMatchObject({
     mirrorMode: 'off',
     orientationSource: 'interface',
   });
@@ -88,10 +93,9 @@ it('does not ask a camera without a flash to fire one', async () => {
 
 it('sets the zoom, within the range of the device, only once the camera has started', async () => {
   await renderCamera(FRONT_DEVICE, 4);
-  const getProps = () => screen.UNSAFE_getByType('VisionCameraView').props;
-  expect(getProps().zoom).toBeUndefined();
-  act(() => getProps().onStarted());
-  expect(getProps().zoom).toBe(3);
+  expect(getViewProps().zoom).toBeUndefined();
+  act(() => getViewProps().onStarted());
+  expect(getViewProps().zoom).toBe(3);
 });
 
 it('multiplies the focal length by the zoom', async () => {
@@ -99,4 +103,33 @@ it('multiplies the focal length by the zoom', async () => {
   expect(
     (await ref.current.capture({ isFlashOn: false })).focalLengthRatio,
   ).toBe(1.5);
+});
+
+it('opens the default camera of the requested position', async () => {
+  await renderCamera(FRONT_DEVICE);
+  expect(mockGetDefaultCamera).toHaveBeenLastCalledWith('front');
+  expect(getViewProps().device).toBe(FRONT_DEVICE);
+});
+
+it('uses a zoom of 1 when the device reports a zoom range of 0', async () => {
+  await renderCamera({ ...FRONT_DEVICE, minZoom: 0, maxZoom: 0 }, 2);
+  act(() => getViewProps().onStarted());
+  expect(getViewProps().zoom).toBe(1);
+});
+
+it('does not report a canceled zoom request as an error', async () => {
+  const { onError } = await renderCamera(FRONT_DEVICE);
+  getViewProps().onError(
+    new Error(
+      'androidx.camera.core.CameraControl$OperationCanceledException: Camera is not active.',
+    ),
+  );
+  expect(onError).not.toHaveBeenCalled();
+});
+
+it('reports a session error', async () => {
+  const { onError } = await renderCamera(FRONT_DEVICE);
+  const error = new Error('Camera is disabled');
+  getViewProps().onError(error);
+  expect(onError).toHaveBeenCalledWith(error);
 });

@@ -8,7 +8,6 @@ import {
 import { StyleSheet } from 'react-native';
 import {
   Camera as VisionCameraView,
-  getCameraDevice,
   usePhotoOutput,
   VisionCamera,
   type CameraDevice,
@@ -18,6 +17,9 @@ import { clamp } from '../../core/math';
 import type { Camera, CameraViewProps } from '../camera';
 import { convertToUri } from './filePaths';
 import DeviceOptics from './specs/NativeDeviceOptics';
+
+/** CameraX rejects a zoom request with this when another replaces it or the camera stops. */
+const CANCELED_REQUEST_PATTERN = /OperationCanceledException/;
 
 function DeviceView({
   device,
@@ -30,7 +32,8 @@ function DeviceView({
 }: CameraViewProps & { device: CameraDevice }): ReactElement {
   // The default format on iOS is HEIC, which Skia does not decode.
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
-  const zoom = clamp(zoomFactor, device.minZoom, device.maxZoom);
+  // Android reports a `maxZoom` of 0 while CameraX has no zoom state.
+  const zoom = clamp(zoomFactor, device.minZoom, Math.max(device.maxZoom, 1));
   const [isStarted, setIsStarted] = useState(false);
 
   useImperativeHandle(ref, () => ({
@@ -65,7 +68,11 @@ function DeviceView({
         onReady();
       }}
       onStopped={() => setIsStarted(false)}
-      onError={onError}
+      onError={error => {
+        if (!CANCELED_REQUEST_PATTERN.test(error.message)) {
+          onError(error);
+        }
+      }}
       style={StyleSheet.absoluteFill}
     />
   );
@@ -81,9 +88,8 @@ function NativeCameraView(props: CameraViewProps): ReactElement | null {
   useEffect(() => {
     VisionCamera.createDeviceFactory().then(
       factory => {
-        const foundDevice = getCameraDevice(factory, position, {
-          physicalDevices: ['wide-angle'],
-        });
+        // On Android a `physicalDevices` filter ranks a multi-lens main camera below any auxiliary lens.
+        const foundDevice = factory.getDefaultCamera(position);
         return foundDevice ? setDevice(foundDevice) : reportUnavailable();
       },
       error => reportError(error),

@@ -5,7 +5,7 @@ import {
 } from '../../../core/deviceTilt';
 import type { MotionSample, Vector3 } from '../../../types/motion';
 
-export const ZERO_TIMEOUT_MS = 30_000;
+const ZERO_TIMEOUT_MS = 30_000;
 
 /** Rotation during a longer gap between samples is unknown. */
 const MAX_SAMPLE_GAP_MS = 250;
@@ -36,10 +36,7 @@ export const ZEROED_HEADING: HeadingTrack = {
  * The rate at which the camera's axis swings about the vertical. It omits the z
  * term of `rate · up`, which would count the roll of a pitched device as a turn.
  */
-export function calculateHeadingRateDegPerS(
-  rate: Vector3,
-  up: Vector3,
-): number {
+function calculateHeadingRateDegPerS(rate: Vector3, up: Vector3): number {
   const upLength = Math.hypot(up.x, up.y, up.z);
   return convertToDegrees(
     (upLength * (rate.x * up.x + rate.y * up.y)) / (up.x ** 2 + up.y ** 2),

@@ -23,7 +23,7 @@ import {
 } from './lidSteps';
 
 /** About 2 px per mm in an adult. */
-export const MIN_SEPARATION_PX = 120;
+const MIN_SEPARATION_PX = 120;
 
 /** Fractions of the separation of the reflexes. */
 const MAX_LANDMARK_OFFSET = 0.6;

@@ -54,7 +54,7 @@ export const CAPTURE_ORDER: readonly GazeId[] = [
   'downRight',
 ];
 
-export const GAZE_ASPECT_RATIO = 2.4;
+const GAZE_ASPECT_RATIO = 2.4;
 
 /** A tilted head needs more height. */
 const TILT_ASPECT_RATIO = 1.5;

@@ -1,5 +1,6 @@
 import { convertToRadians } from '../../../core/angles';
 import { createIndexes, type Point } from '../../../core/math';
+import { createEllipsePath } from '../../../core/shapePath';
 import type { VectorDrawing } from '../../../types/result';
 import { getCap, PILOT_CAP_NUMBER } from './caps';
 import { AXIS_LABELS, COLOR_AXES, type ColorAxis } from './colorAxis';
@@ -43,8 +44,7 @@ function formatPoint({ x, y }: Point): string {
 }
 
 function createCirclePath({ x, y }: Point, radius: number): string {
-  const arc = `a${radius} ${radius} 0 1 0 `;
-  return `M${formatPoint({ x: x - radius, y })}${arc}${2 * radius} 0${arc}${-2 * radius} 0z`;
+  return createEllipsePath(x, y, radius);
 }
 
 function createDashedAxisPath(axis: ColorAxis): string {

@@ -33,12 +33,12 @@ const DOT_RADIUS_COEFFICIENT = 0.35;
 /** Of the diameter. It keeps a stroke about four dots wide on a small plate. */
 const MAX_DOT_RADIUS_FRACTION = 0.0185;
 
-const WAVE_COUNT = 12;
+const WAVE_COUNT = 16;
 /** In plate radii. The range covers the stroke spacing of the figures. */
-const WAVELENGTH_RANGE = { min: 0.3, max: 0.7 };
+const WAVELENGTH_RANGE = { min: 0.35, max: 0.9 };
 /** The standard deviation of the patches, and the range of the per-dot noise, in luminance levels. */
-const PATCH_DEVIATION_LEVELS = 1.6;
-const DOT_NOISE_RANGE_LEVELS = 5;
+const PATCH_DEVIATION_LEVELS = 2.3;
+const DOT_NOISE_RANGE_LEVELS = 5.5;
 
 /**
  * Band-limited noise of unit variance. The eye averages per-dot noise over a stroke, so

@@ -67,14 +67,14 @@ export const DEMONSTRATION_PALETTE: PlatePalette = {
   figureStep: 0.74,
 };
 
-// A protan step also changes ordinary luminance, by up to a fifth. A larger step would show
+// A protan step also changes ordinary luminance, by about an eighth. A larger step would show
 // through the luminance noise, and a smaller one makes the figure faint in normal vision.
 export const TEST_PALETTES: readonly PlatePalette[] = [
-  { kind: 'protan', groundHex: '#8FB063', figureStep: 0.47 },
-  { kind: 'protan', groundHex: '#E09A66', figureStep: -0.48 },
-  { kind: 'protan', groundHex: '#86AB9C', figureStep: 0.48 },
-  { kind: 'protan', groundHex: '#8DA97C', figureStep: 0.48 },
-  { kind: 'protan', groundHex: '#E0988A', figureStep: -0.49 },
+  { kind: 'protan', groundHex: '#98B266', figureStep: 0.39 },
+  { kind: 'protan', groundHex: '#DE9E6A', figureStep: -0.41 },
+  { kind: 'protan', groundHex: '#90AE9E', figureStep: 0.41 },
+  { kind: 'protan', groundHex: '#97AD7E', figureStep: 0.41 },
+  { kind: 'protan', groundHex: '#DE9C8C', figureStep: -0.42 },
   { kind: 'deutan', groundHex: '#96B468', figureStep: -0.42 },
   { kind: 'deutan', groundHex: '#DD9A66', figureStep: 0.42 },
   { kind: 'deutan', groundHex: '#96B2A8', figureStep: -0.38 },

@@ -38,6 +38,8 @@ export function PlateField({
   );
   const textProps = {
     align: 'center',
+    numberOfLines: isCaptionBeside ? undefined : 2,
+    adjustsFontSizeToFit: true,
     maxFontSizeMultiplier: BAR_FONT_SCALE_LIMIT,
   } as const;
   const kindLabel = isDemonstration ? 'Demonstration' : AXIS_LABELS[kind];

@@ -6,7 +6,11 @@ import {
 } from './characters/characters';
 import { BLINK_TRACK } from './characters/face';
 import { createLoop, sampleTrack } from './keyframes';
-import { calculateTargetSizeDp, TARGET_PATHS } from './targetPath';
+import {
+  calculateTargetSizeDp,
+  PLAYBACK_RATES,
+  TARGET_PATHS,
+} from './targetPath';
 
 function listMotions({ motion, parts = [] }) {
   return [...(motion ? [motion] : []), ...parts.flatMap(listMotions)];
@@ -56,9 +60,9 @@ describe('characters', () => {
       }
     });
 
-    it('has no track that repeats at over 3 Hz', () => {
+    it('has no track that repeats at over 3 Hz at the fast speed', () => {
       expect(Math.min(...tracks.map(({ periodS }) => periodS))).toBeGreaterThan(
-        1 / 3,
+        PLAYBACK_RATES.fast / 3,
       );
     });
   });

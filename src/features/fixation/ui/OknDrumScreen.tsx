@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { ActionBar } from '../../../components/stimulus/ActionBar';
 import { StimulusFrame } from '../../../components/stimulus/StimulusFrame';
@@ -12,6 +12,7 @@ import { useDisplayScale } from '../../../hooks/useDisplayScale';
 import { useIsForeground } from '../../../hooks/useIsForeground';
 import { useDistanceUnit, usePreference } from '../../../hooks/usePreference';
 import { useTestDistance } from '../../../hooks/useTestDistance';
+import { spacing } from '../../../theme';
 import type { IconSource } from '../../../types/icon';
 import type { ToolScreenProps } from '../../../types/tool';
 import {
@@ -129,14 +130,16 @@ export default function OknDrumScreen({ tool }: ToolScreenProps): ReactElement {
         readings={readings}
         distance={distance}
         controls={
-          <ActionBar
-            actions={DIRECTION_OPTIONS.map(({ value, label }) => ({
-              icon: DIRECTION_ICONS[value],
-              label,
-              isActive: value === settings.direction,
-              onPress: () => updateSettings({ direction: value }),
-            }))}
-          />
+          <View style={styles.directions}>
+            <ActionBar
+              actions={DIRECTION_OPTIONS.map(({ value, label }) => ({
+                icon: DIRECTION_ICONS[value],
+                label,
+                isActive: value === settings.direction,
+                onPress: () => updateSettings({ direction: value }),
+              }))}
+            />
+          </View>
         }
         actions={[
           {
@@ -174,3 +177,7 @@ export default function OknDrumScreen({ tool }: ToolScreenProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  directions: { paddingVertical: spacing.xs },
+});

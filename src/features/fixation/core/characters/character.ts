@@ -1,3 +1,4 @@
+import { createEllipsePath } from '../../../../core/shapePath';
 import { createLoop, sampleTrack, type Track } from '../keyframes';
 
 /** Characters are drawn on a square grid of this side, and are symmetrical about its middle. */
@@ -74,14 +75,10 @@ export function fillRounded(d: string, fill: string, radius: number): Shape {
 
 export function fillEllipse(
   [x, y]: readonly [number, number],
-  [radiusX, radiusY = radiusX]: readonly [number, number?],
+  [radiusX, radiusY]: readonly [number, number?],
   fill: string,
 ): Shape {
-  const arc = `a${radiusX} ${radiusY} 0 1 0 `;
-  return fillPath(
-    `M${x - radiusX} ${y}${arc}${2 * radiusX} 0${arc}${-2 * radiusX} 0z`,
-    fill,
-  );
+  return fillPath(createEllipsePath(x, y, radiusX, radiusY), fill);
 }
 
 function mirrorShape(shape: Shape): Shape {

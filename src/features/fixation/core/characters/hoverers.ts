@@ -30,7 +30,7 @@ export const BEE: Character = {
     parts: [
       ...pairParts({
         pivot: [72, 126],
-        motion: createSwing(0.36, -12, 8),
+        motion: createSwing(0.55, -12, 8),
         shapes: [
           fillPath(
             'M72 130C52 126 28 134 32 148c6 14 30 2 40-18z',

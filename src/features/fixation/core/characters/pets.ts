@@ -108,7 +108,7 @@ export const KITTEN: Character = {
         pivot: [74, 152],
         motion: createSwing(0.8, -20, 10),
         shapes: [
-          strokePath('M72 153q-14-1-22-13', PALETTE.orange, 16),
+          strokePath('M69 153q-11-1-19-13', PALETTE.orange, 16),
           fillEllipse([48, 137], [11], PALETTE.white),
           fillEllipse([48, 140], [4.5, 3.8], PALETTE.pink),
           strokePath('M42 135h.1M47 131.5h.1M53 134h.1', PALETTE.pink, 3.8),
@@ -127,7 +127,7 @@ export const PUPPY: Character = {
     parts: [
       {
         pivot: [132, 170],
-        motion: createSwing(0.5, -12, 18),
+        motion: createSwing(0.55, -12, 18),
         shapes: [
           fillRounded(
             'M130 178c24 2 38-14 36-36-8 14-18 20-34 20z',
@@ -178,7 +178,7 @@ export const PUPPY: Character = {
           createBlinkingEyes({ y: 79, offset: 24, radius: 10.5 }),
           {
             pivot: [100, 111],
-            motion: { scaleY: createLoop(0.5, [0.8, 1.1]) },
+            motion: { scaleY: createLoop(0.55, [0.8, 1.1]) },
             shapes: [
               fillPath('M91 113l9-3 9 3v9c0 13-18 13-18 0z', PALETTE.pink),
               strokePath('M100 113v10', PALETTE.pinkDeep, 2),
@@ -235,12 +235,13 @@ export const BUNNY: Character = {
             PALETTE.snow,
           ),
           ...drawCheeks(123, 36),
-          fillEllipse([100, 129], [7, 8], PALETTE.mouth),
-          fillRounded('M97 122h6v9h-6z', PALETTE.white, 1.2),
-          ...pairShapes(
-            strokePath('M100 118v3c-1 8-11 8-13 2', PALETTE.ink, 2.6),
-          ),
         ],
+      },
+      createLaughingMouth(125, 9),
+      {
+        shapes: pairShapes(
+          strokePath('M100 118v3c-1 7-11 7-13 2', PALETTE.ink, 2.6),
+        ),
       },
       createBlinkingEyes({ y: 105, offset: 24, radius: 10.5 }),
       {

@@ -44,7 +44,8 @@ export function CalculatorScreen<FieldSet extends Fields>({
   const focus = useFieldFocus(definition.fields);
   const outcome = resolveOutcome(definition, evaluation);
   const { result, pending } = outcome;
-  const method = result?.method ?? definition.method;
+  const method =
+    definition.selectMethod?.(evaluation.partialValues) ?? definition.method;
   const form = { texts, updateTexts, partialValues: evaluation.partialValues };
   const paneStyle = [styles.pane, hasTwoPanes && styles.sidePane];
 

@@ -17,8 +17,6 @@ export interface CalculatorResult {
   /** Shown under the card and not saved. Put a picture that should be saved in `summary.drawings`. */
   diagram?: ReactNode;
   links?: readonly ToolLink[];
-  /** Replaces the definition's method, where the inputs choose between methods. */
-  method?: MethodSource;
 }
 
 /** Valid inputs for which the method gives no answer, such as a value outside its table. */
@@ -36,6 +34,10 @@ export interface CalculatorDefinition<FieldSet extends Fields> {
   /** In display order. A route's `params` fill the fields of the same name. */
   fields: FieldSet;
   method: MethodSource;
+  /** Replaces `method` where the answers so far choose another, complete or not. */
+  selectMethod?: (
+    partialValues: Partial<FieldValues<FieldSet>>,
+  ) => MethodSource | undefined;
   /** Called only when every visible field is valid. */
   calculate: (
     values: FieldValues<FieldSet>,

@@ -113,6 +113,8 @@ export default createCalculatorScreen({
       }),
     ),
   },
+  selectMethod: ({ purpose }) =>
+    purpose === 'screening' ? ACUITY_SCREENING_METHOD : undefined,
   calculate({ cause, notation, poorerEye, ...values }) {
     const ageMonths = calculateAgeMonths(values);
     const right = values.rightSnellen?.logMar ?? values.rightLogMar;
@@ -129,7 +131,6 @@ export default createCalculatorScreen({
     if (cause === undefined) {
       return acuities
         ? {
-            method: ACUITY_SCREENING_METHOD,
             summary: createScreeningSummary(ageMonths, acuities),
           }
         : {

@@ -103,6 +103,29 @@ describe('paediatric glasses', () => {
   });
 });
 
+describe('method selection', () => {
+  it.each([
+    ['amblyopia', { purpose: 'screening' }, /screening criteria$/],
+    [
+      'pediatric-glasses',
+      { ageYears: '3', ageExtraMonths: '11' },
+      /^AAO Preferred/,
+    ],
+    ['pediatric-glasses', { ageYears: '4' }, /^Leat/],
+    [
+      'pediatric-glasses',
+      { ageYears: '4', squint: 'esotropia' },
+      /^AAO Preferred/,
+    ],
+  ])(
+    '%s names the method for %j before there is a result',
+    async (toolId, params, expectedName) => {
+      await renderTool(toolId, { params });
+      expect(screen.getByText(expectedName)).toBeOnTheScreen();
+    },
+  );
+});
+
 describe('glasses prescribing guide', () => {
   it('shows the thresholds of the chosen age', async () => {
     await renderTool('pediatric-glasses-guide');

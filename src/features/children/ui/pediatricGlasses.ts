@@ -105,6 +105,13 @@ export default createCalculatorScreen({
     leftCylinderD: CYLINDER_FIELD,
     leftAxisDeg: AXIS_FIELD,
   },
+  // Leat excludes a squint, for which the guidance is the AAO's at any age.
+  selectMethod: ({ ageYears = 0, ageExtraMonths, squint = 'none' }) =>
+    squint === 'none' &&
+    findAgeBand(calculateAgeMonths({ ageYears, ageExtraMonths })).guideline ===
+      'leat'
+      ? LEAT_GLASSES_METHOD
+      : undefined,
   calculate({ squint, ...values }) {
     const right = readPrescription({
       sphereD: values.rightSphereD,
@@ -125,10 +132,6 @@ export default createCalculatorScreen({
     const band = findAgeBand(calculateAgeMonths(values));
     const guidance = listGuidance(band, squint);
     return {
-      method:
-        band.guideline === 'leat' && squint === 'none'
-          ? LEAT_GLASSES_METHOD
-          : AAO_GLASSES_METHOD,
       summary: {
         title: `Glasses guideline · ${band.label}`,
         ...describeChecks(checkThresholds(band, squint, { right, left })),

@@ -6,7 +6,6 @@ import { EYE_LABELS } from '../../../core/eye';
 import { formatCompact, formatDecimal } from '../../../core/formatNumber';
 import type { Eye } from '../../../types/records';
 import type { ResultSummary } from '../../../types/result';
-import { VERTICAL_DOSE_METHOD } from '../core/methods';
 import {
   abbreviateMuscle,
   ACTION_LABELS,
@@ -127,7 +126,6 @@ export function createVerticalResult(
   }
   const [superior, inferior] = options;
   return {
-    method: VERTICAL_DOSE_METHOD,
     summary: {
       title: `Recession · ${abbreviateMuscle(superior)} or ${abbreviateMuscle(inferior)}`,
       value: formatDecimal(superior.doseMm, 1),

@@ -53,7 +53,6 @@ function createHirschbergResult(
   const { deviationType, deviationPd, minimumPd, maximumPd } =
     estimateHirschbergDeviation(displacementMm, direction);
   return {
-    method: HIRSCHBERG_METHOD,
     summary: {
       title: `Hirschberg estimate · ${EYE_LABELS[eye]}`,
       value: formatDecimal(deviationPd, 0),
@@ -139,6 +138,8 @@ export default createCalculatorScreen({
       }),
     ),
   },
+  selectMethod: ({ mode }) =>
+    mode === 'hirschberg' ? HIRSCHBERG_METHOD : undefined,
   calculate({ prismPd, angleDeg, eye, reflexDirection, displacementMm }) {
     if (prismPd !== undefined) {
       return {

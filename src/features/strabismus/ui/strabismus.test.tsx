@@ -90,6 +90,42 @@ describe('surgery dosing', () => {
   });
 });
 
+describe('method selection', () => {
+  it.each([
+    [
+      'strabismus-dosing',
+      { deviationType: 'leftHypertropia' },
+      'Vertical rectus rule of thumb',
+    ],
+    [
+      'strabismus-dosing',
+      { deviationType: 'exotropia' },
+      'Wright’s surgical numbers',
+    ],
+    ['prism-converter', { mode: 'hirschberg' }, 'Hirschberg ratio'],
+  ])(
+    '%s names the method for %j before there is a result',
+    async (toolId, params, expectedName) => {
+      await renderTool(toolId, { params });
+      expect(screen.getByText(expectedName)).toBeOnTheScreen();
+    },
+  );
+
+  it('saves a Hirschberg estimate with its unchecked method', async () => {
+    const services = await renderTool('prism-converter', {
+      params: {
+        mode: 'hirschberg',
+        eye: 'right',
+        reflexDirection: 'nasal',
+        displacementMm: '1',
+      },
+    });
+    expect(
+      (await saveWithLabel(services, 'Reflex')).content.method,
+    ).toMatchObject({ name: 'Hirschberg ratio', verification: 'unchecked' });
+  });
+});
+
 describe('three-step test', () => {
   it('narrows the candidates before the last step', async () => {
     await renderTool('three-step-test');

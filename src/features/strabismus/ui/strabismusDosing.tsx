@@ -11,7 +11,7 @@ import {
 import { DataTableView } from '../../../components/ui/DataTableView';
 import { EYE_OPTIONS } from '../../../core/eye';
 import { requireDefined } from '../../../core/requireDefined';
-import { HORIZONTAL_DOSE_METHOD } from '../core/methods';
+import { HORIZONTAL_DOSE_METHOD, VERTICAL_DOSE_METHOD } from '../core/methods';
 import { createDoseTable, findHorizontalPlans } from '../core/surgicalDose';
 import { createHorizontalResult, createVerticalResult } from './doseResult';
 import { EyePairPicture } from './EyePairPicture';
@@ -45,6 +45,14 @@ function isHorizontal(texts: FieldTexts): boolean {
   return (
     isEligible(texts) &&
     (texts.deviationType === 'esotropia' || texts.deviationType === 'exotropia')
+  );
+}
+
+function isVertical(
+  deviationType: string | undefined,
+): deviationType is 'rightHypertropia' | 'leftHypertropia' {
+  return (
+    deviationType === 'rightHypertropia' || deviationType === 'leftHypertropia'
   );
 }
 
@@ -104,6 +112,8 @@ export default createCalculatorScreen({
       createChoiceField({ label: 'Eye to operate on', options: EYE_OPTIONS }),
     ),
   },
+  selectMethod: ({ deviationType }) =>
+    isVertical(deviationType) ? VERTICAL_DOSE_METHOD : undefined,
   calculate({ deviationType, deviationPd, procedure, operatedEye }) {
     if (deviationType === undefined || deviationPd === undefined) {
       return {
@@ -111,10 +121,7 @@ export default createCalculatorScreen({
           'No dose is given for a restrictive, paralytic or repeat case. The tables assume a first operation for a comitant deviation.',
       };
     }
-    if (
-      deviationType === 'rightHypertropia' ||
-      deviationType === 'leftHypertropia'
-    ) {
+    if (isVertical(deviationType)) {
       return createVerticalResult(
         deviationType === 'rightHypertropia' ? 'right' : 'left',
         deviationPd,

@@ -13,7 +13,7 @@ import { roundToStep } from '../../../core/math';
 import type { DataTable, ResultSummary } from '../../../types/result';
 
 /** At most one notation is present. */
-export interface AcuityEntry {
+interface AcuityEntry {
   snellen?: SnellenAcuity;
   logMar?: number;
   decimal?: number;
@@ -23,7 +23,7 @@ export interface AcuityEntry {
   readingDistanceCm?: number;
 }
 
-export interface AcuityLabels {
+interface AcuityLabels {
   logMar: string;
   metric: string;
   imperial: string;

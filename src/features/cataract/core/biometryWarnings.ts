@@ -11,7 +11,7 @@ import {
   type LensPlan,
 } from './formulaComparison';
 
-function keepMessages(candidates: readonly (string | false)[]): string[] {
+function filterMessages(candidates: readonly (string | false)[]): string[] {
   return candidates.filter(candidate => candidate !== false);
 }
 
@@ -21,7 +21,7 @@ function roundToHundredths(value: number): number {
 }
 
 export function listSrkTWarnings(biometry: Biometry): string[] {
-  return keepMessages([
+  return filterMessages([
     !isSrkTReliable(biometry) &&
       'SRK/T is unreliable for a cornea this steep at this axial length. Prefer another formula.',
   ]);
@@ -38,7 +38,7 @@ export function listPowerWarnings({
   const spanD = roundToHundredths(Math.max(...powersD) - Math.min(...powersD));
   return [
     ...(formulas.includes('srkT') ? listSrkTWarnings(plan) : []),
-    ...keepMessages([
+    ...filterMessages([
       spanD > 1 &&
         `The formulas differ by ${formatDiopters(spanD)}. Check the biometry and the constants.`,
       leadingPowerD < 5 &&
@@ -51,7 +51,7 @@ export function listPowerWarnings({
 /** Prompts to repeat a measurement that is unusual at any age. */
 export function listMeasurementWarnings(plan: LensPlan): string[] {
   const astigmatismD = roundToHundredths(plan.astigmatismD);
-  return keepMessages([
+  return filterMessages([
     plan.axialLengthMm > 25 && 'Axial length is over 25 mm. Recheck it.',
     roundToHundredths(plan.meanKeratometryD) < 41 &&
       !plan.hasMyopicLaser &&
@@ -64,7 +64,7 @@ export function listMeasurementWarnings(plan: LensPlan): string[] {
 /** Adds the short eye, steep cornea and hyperopic target that are usual in a child. */
 export function listAdultWarnings(plan: LensPlan): string[] {
   const { axialLengthMm, meanKeratometryD, targetRefractionD } = plan;
-  return keepMessages([
+  return filterMessages([
     axialLengthMm < 22 && 'Axial length is under 22 mm. Recheck it.',
     ...listMeasurementWarnings(plan),
     roundToHundredths(meanKeratometryD) > 47 &&
@@ -91,12 +91,12 @@ export function listInterocularWarnings(
   const lengthMm = calculateDifference(({ plan }) => plan.axialLengthMm);
   const keratometryD = calculateDifference(({ plan }) => plan.meanKeratometryD);
   const powerD = calculateDifference(calculateEmmetropicPowerD);
-  const differences = keepMessages([
+  const differences = filterMessages([
     lengthMm >= 0.3 && `${formatDecimal(lengthMm, 2)} mm in axial length`,
     keratometryD > 1 && `${formatDiopters(keratometryD)} in mean K`,
     powerD > 1 && `${formatDiopters(powerD)} in power for emmetropia`,
   ]);
-  return keepMessages([
+  return filterMessages([
     differences.length > 0 &&
       `The eyes differ by ${differences.join(' and ')}. Recheck both.`,
   ]);

@@ -28,7 +28,7 @@ function calculateTangent(angleDeg: number): number {
 }
 
 /** The height of a spherical cap. A `widthMm` beyond the diameter gives the radius. */
-function calculateDomeHeightMm(radiusMm: number, widthMm: number): number {
+function calculateSagittalHeightMm(radiusMm: number, widthMm: number): number {
   return radiusMm - Math.sqrt(Math.max(0, radiusMm ** 2 - widthMm ** 2 / 4));
 }
 
@@ -43,7 +43,7 @@ function calculateSrkTCornealHeightMm({
       : -3.446 + 1.716 * axialLengthMm - 0.0237 * axialLengthMm ** 2;
   const cornealWidthMm =
     -5.40948 + 0.58412 * correctedLengthMm + 0.098 * meanKeratometryD;
-  return calculateDomeHeightMm(
+  return calculateSagittalHeightMm(
     calculateCornealRadiusMm(meanKeratometryD),
     cornealWidthMm,
   );
@@ -98,7 +98,7 @@ function createHolladay1Model(input: ModelInput): EyeModel {
     opticalLengthMm: axialLengthMm + 0.2,
     lensPositionMm:
       0.56 +
-      calculateDomeHeightMm(Math.max(radiusMm, 7), chamberWidthMm) +
+      calculateSagittalHeightMm(Math.max(radiusMm, 7), chamberWidthMm) +
       (input.surgeonFactorMm ?? convertToSurgeonFactorMm(getAConstant(input))),
   };
 }

@@ -29,7 +29,7 @@ export interface FormulaSelection {
   leadingFormulas: readonly VergenceFormula[];
 }
 
-export interface PowerRow {
+interface PowerRow {
   implantedPowerD: number;
   /** In the order of `formulas`. */
   refractionsD: number[];

@@ -28,7 +28,7 @@ const TITLE = 'Lens power';
 const NEWER_FORMULAS_NOTE =
   'The newer formulas on a biometer are generally more accurate.';
 
-function markIfSuited(
+function markSuitedFormula(
   text: string,
   formula: VergenceFormula,
   { plan, leadingFormulas }: FormulaComparison,
@@ -76,7 +76,7 @@ export function summarizeOneEye(
     unit: 'D',
     description: `${formatLens(plan)}, target ${formatSignedDiopters(plan.targetRefractionD)}. By ${formatBasis(comparison)}.`,
     readings: powers.map(({ formula, powerD }) => ({
-      label: markIfSuited(FORMULA_NAMES[formula], formula, comparison),
+      label: markSuitedFormula(FORMULA_NAMES[formula], formula, comparison),
       value: formatDiopters(powerD),
     })),
     warnings: listWarnings(comparison),
@@ -104,7 +104,7 @@ function createPowerTable(
       candidate => candidate.formula === formula,
     );
     return power
-      ? markIfSuited(formatDiopters(power.powerD), formula, comparison)
+      ? markSuitedFormula(formatDiopters(power.powerD), formula, comparison)
       : '–';
   }
   return {

@@ -12,7 +12,7 @@ import {
   type Astigmatism,
 } from './astigmatism';
 
-export interface ToricLens {
+interface ToricLens {
   iolCylinderAtCorneaD: number;
   /** The meridian of the lens marks. */
   iolAxisDeg: number;

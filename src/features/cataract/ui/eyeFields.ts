@@ -47,7 +47,7 @@ function createUnprefixedFields(eye: Eye) {
   };
 }
 
-export type EyeValues = FieldValues<ReturnType<typeof createUnprefixedFields>>;
+type EyeValues = FieldValues<ReturnType<typeof createUnprefixedFields>>;
 
 type EyeFields<Side extends Eye> = {
   [Name in keyof EyeValues as `${Side}${Capitalize<Name>}`]: Field<

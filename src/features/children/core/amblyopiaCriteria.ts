@@ -1,3 +1,4 @@
+import { EYES } from '../../../core/eye';
 import { removeRoundingError } from '../../../core/removeRoundingError';
 import type { Eye } from '../../../types/records';
 import type { DataTable } from '../../../types/result';
@@ -10,7 +11,7 @@ export interface AcuityPair {
   logMars: Record<Eye, number>;
 }
 
-export interface AgeLimit {
+interface AgeLimit {
   minAgeMonths: number;
   ageLabel: string;
   lineIndex: number;
@@ -47,7 +48,7 @@ export interface AcuityComparison {
   eyesBeyondLimit: Eye[];
 }
 
-export type AmblyopiaClassification =
+type AmblyopiaClassification =
   'notMet' | 'unilateral' | 'bilateral' | 'bilateralAsymmetric';
 
 /** The nearest chart line: 20/30, 20/32 and 6/9 are all line 2. */
@@ -77,7 +78,7 @@ export function compareAcuities(
     limit,
     lineDifference,
     worseEye: lineDifference >= 2 ? poorerEye : null,
-    eyesBeyondLimit: (['right', 'left'] as const).filter(
+    eyesBeyondLimit: EYES.filter(
       eye => calculateLineIndex(logMars[eye]) > limit.lineIndex,
     ),
   };

@@ -4,7 +4,7 @@ import type { Eye } from '../../../types/records';
 import type { DataTable } from '../../../types/result';
 import { calculateLineIndex } from './amblyopiaCriteria';
 
-export interface SeverityBand {
+interface SeverityBand {
   severity: 'mild' | 'moderate' | 'severe' | 'beyondTrialRange';
   label: string;
   maxLineIndex: number;
@@ -55,7 +55,7 @@ const SEVERITY_BANDS: readonly SeverityBand[] = [
 export const NO_TRIAL_FOR_AGE =
   'The trials cover ages 3 to 17, so no patching hours are given.';
 
-export interface TrialEvidence {
+interface TrialEvidence {
   evidence: string;
   /** The patch or atropine goes on the better-seeing eye. */
   patching: { eye: Eye; hoursPerDay: string } | null;

@@ -1,4 +1,4 @@
-import { formatDecimal } from '../../../core/formatNumber';
+import { formatDiopters } from '../../../core/formatDiopters';
 import { requireDefined } from '../../../core/requireDefined';
 import type { DataTable } from '../../../types/result';
 
@@ -82,7 +82,7 @@ export function meetsThreshold(
 export function formatThreshold({ powerD, isExclusive }: Threshold): string {
   return powerD === 0
     ? 'Any'
-    : `${isExclusive ? '>' : '≥'} ${formatDecimal(powerD, 2)} D`;
+    : `${isExclusive ? '>' : '≥'} ${formatDiopters(powerD)}`;
 }
 
 /** One column for each of `bands`, without the rows that they lack. */

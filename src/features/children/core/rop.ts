@@ -3,7 +3,7 @@ import type { DataTable } from '../../../types/result';
 export type RopZone = 1 | 2 | 3;
 export type RopStage = 1 | 2 | 3 | 4 | 5;
 export type VesselState = 'none' | 'prePlus' | 'plus';
-export type EtropType = 'type1' | 'type2' | 'neither' | 'unclassifiedUrgent';
+type EtropType = 'type1' | 'type2' | 'neither' | 'unclassifiedUrgent';
 export type RopClassification = EtropType | 'aggressive' | 'detachment';
 
 export const ZONE_NUMERALS: Record<RopZone, string> = {
@@ -36,7 +36,7 @@ const ETROP_TYPES: Record<
   },
 };
 
-export type RopFindings =
+type RopFindings =
   | { isAggressive: true }
   | {
       isAggressive: false;

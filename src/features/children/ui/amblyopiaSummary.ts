@@ -1,5 +1,6 @@
 import { EYE_LABELS } from '../../../core/eye';
 import { formatCompact, formatCount } from '../../../core/formatNumber';
+import { formatResultTitle } from '../../../core/resultTitle';
 import type { Eye } from '../../../types/records';
 import type { LabeledValue, ResultSummary } from '../../../types/result';
 import {
@@ -70,7 +71,7 @@ function createUnilateralSummary(
 ): ResultSummary {
   const band = findSeverityBand(logMar);
   const headline = {
-    title: `Meets the unilateral criteria · ${EYE_LABELS[eye]}`,
+    title: formatResultTitle('Meets the unilateral criteria', eye),
     value: band.label,
   };
   if (cause !== 'strabismusOrAnisometropia') {

@@ -13,10 +13,10 @@ import {
 import { listOptions } from '../../../components/ui/option';
 import { EYE_LABELS } from '../../../core/eye';
 import {
-  formatCount,
-  formatDecimal,
-  formatSigned,
-} from '../../../core/formatNumber';
+  formatDiopters,
+  formatSignedDiopters,
+} from '../../../core/formatDiopters';
+import { formatCount } from '../../../core/formatNumber';
 import { calculateSphericalEquivalentD } from '../../../core/prescription';
 import type { ResultSummary } from '../../../types/result';
 import {
@@ -52,7 +52,7 @@ function describeChecks(
     columns: ['Error', 'Size', 'Threshold'],
     rows: checks.map(check => [
       formatFinding(check),
-      `${formatDecimal(check.magnitudeD, 2)} D`,
+      formatDiopters(check.magnitudeD),
       formatThreshold(check.threshold),
     ]),
     highlightedRowIndexes: checks.flatMap((check, index) =>
@@ -138,11 +138,11 @@ export default createCalculatorScreen({
         readings: [
           {
             label: 'Right spherical equivalent',
-            value: `${formatSigned(calculateSphericalEquivalentD(right), 2)} D`,
+            value: formatSignedDiopters(calculateSphericalEquivalentD(right)),
           },
           {
             label: 'Left spherical equivalent',
-            value: `${formatSigned(calculateSphericalEquivalentD(left), 2)} D`,
+            value: formatSignedDiopters(calculateSphericalEquivalentD(left)),
           },
         ],
         ...(squint === 'none' ? { notes: guidance } : { warnings: guidance }),

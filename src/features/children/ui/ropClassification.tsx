@@ -9,7 +9,7 @@ import { createPictureField } from '../../../components/calculator/pictureField'
 import { addUrgentBanner } from '../../../components/calculator/urgentField';
 import { DataTableView } from '../../../components/ui/DataTableView';
 import { listOptions } from '../../../components/ui/option';
-import { EYE_LABELS } from '../../../core/eye';
+import { formatResultTitle } from '../../../core/resultTitle';
 import type { ResultSummary } from '../../../types/result';
 import { ROP_METHOD } from '../core/methods';
 import {
@@ -142,7 +142,7 @@ export default createCalculatorScreen({
     );
     return {
       summary: {
-        title: `Pattern fits · ${EYE_LABELS[eye]}`,
+        title: formatResultTitle('Pattern fits', eye),
         ...OUTCOMES[classification],
         readings: [
           { label: 'Zone', value: ZONE_NUMERALS[zone] },

@@ -33,7 +33,7 @@ export interface ScoredRow {
   points: number;
 }
 
-export interface EctasiaRiskScore {
+interface EctasiaRiskScore {
   totalPoints: number;
   riskCategory: RiskCategory;
   rows: ScoredRow[];

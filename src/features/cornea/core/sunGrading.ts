@@ -1,7 +1,7 @@
 import { requireDefined } from '../../../core/requireDefined';
 import type { DataTable } from '../../../types/result';
 
-export interface SunGrade {
+interface SunGrade {
   grade: string;
   maxCellCount: number;
   cellLabel: string;

@@ -10,7 +10,7 @@ export interface CornealLayers {
   ablationDepthUm: number;
 }
 
-export interface TissueAltered {
+interface TissueAltered {
   tissueAlteredPercent: number;
   residualStromalBedUm: number;
   isHighRisk: boolean;

@@ -7,9 +7,9 @@ import {
 } from '../../../components/calculator/fields';
 import { createBandScaleDrawing } from '../../../components/result/bandScaleDrawing';
 import { DataTableView } from '../../../components/ui/DataTableView';
-import { EYE_LABELS } from '../../../core/eye';
 import { formatCompact } from '../../../core/formatNumber';
 import { requireDefined } from '../../../core/requireDefined';
+import { formatResultTitle } from '../../../core/resultTitle';
 import type { ResultSummary, VectorDrawing } from '../../../types/result';
 import {
   ADULT_AGE_MONTHS,
@@ -143,7 +143,7 @@ export default createCalculatorScreen({
     }
     return {
       summary: {
-        title: `Corneal diameter · ${EYE_LABELS[eye]}`,
+        title: formatResultTitle('Corneal diameter', eye),
         value: formatCompact(cornealDiameterMm),
         unit: 'mm',
         ...describeDiameter(ageMonths, norm, cornealDiameterMm),

@@ -45,7 +45,7 @@ function needsRefraction(texts: FieldTexts): boolean {
   return isLasik(texts) || texts.depthSource === 'estimate';
 }
 
-function estimateDepth(
+function estimateDepthUm(
   sphereD: number,
   cylinderD: number,
   opticalZoneMm: number,
@@ -137,7 +137,7 @@ export default createCalculatorScreen({
   calculate({ eye, cornealThicknessUm, cylinderD = 0, ...values }) {
     const ablationDepthUm =
       values.ablationDepthUm ??
-      estimateDepth(
+      estimateDepthUm(
         requireDefined(values.sphereD, 'sphereD'),
         cylinderD,
         requireDefined(values.opticalZoneMm, 'opticalZoneMm'),

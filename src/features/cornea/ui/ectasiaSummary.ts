@@ -1,5 +1,5 @@
-import { EYE_LABELS } from '../../../core/eye';
 import { formatCount } from '../../../core/formatNumber';
+import { formatResultTitle } from '../../../core/resultTitle';
 import type { Eye } from '../../../types/records';
 import type { ResultSummary } from '../../../types/result';
 import {
@@ -18,7 +18,7 @@ import {
 } from '../core/tissueAltered';
 import { createLayerDrawing } from './layerDrawing';
 
-export interface AblationPlan {
+interface AblationPlan {
   eye: Eye;
   layers: CornealLayers;
   isDepthEstimated: boolean;
@@ -74,7 +74,7 @@ export function createLasikSummary(
     cornealThicknessUm: plan.layers.cornealThicknessUm,
   });
   return {
-    title: `Randleman score · ${EYE_LABELS[plan.eye]}`,
+    title: formatResultTitle('Randleman score', plan.eye),
     value: formatCount(totalPoints, 'point'),
     description: describeRisk(riskCategory, isHighRisk),
     readings: [
@@ -121,7 +121,7 @@ export function createLasikSummary(
 
 export function createSurfaceSummary(plan: AblationPlan): ResultSummary {
   return {
-    title: `Residual bed after PRK · ${EYE_LABELS[plan.eye]}`,
+    title: formatResultTitle('Residual bed after PRK', plan.eye),
     value: formatBed(calculateTissueAltered(plan.layers).residualStromalBedUm),
     description:
       'No risk category: the score and the 40% threshold are established for LASIK only.',

@@ -6,7 +6,7 @@ import {
   EYE_FIELD,
 } from '../../../components/calculator/fields';
 import { DataTableView } from '../../../components/ui/DataTableView';
-import { EYE_LABELS } from '../../../core/eye';
+import { formatResultTitle } from '../../../core/resultTitle';
 import { SUN_GRADING_METHOD } from '../core/methods';
 import { gradeCells, SUN_GRADES, SUN_TABLE } from '../core/sunGrading';
 
@@ -37,7 +37,7 @@ export default createCalculatorScreen({
     const { grade, cellLabel } = gradeCells(cellCount);
     return {
       summary: {
-        title: `SUN grade · ${EYE_LABELS[eye]}`,
+        title: formatResultTitle('SUN grade', eye),
         value: grade,
         unit: 'cells',
         readings: [

@@ -43,7 +43,7 @@ export const ANGLE_GRADES: Record<AngleGrade, AngleGradeRow> = {
   },
 };
 
-export interface VanHerickResult {
+interface VanHerickResult {
   grade: AngleGrade;
   /** The published scale has no grade between a half and one. */
   isInUndefinedInterval: boolean;

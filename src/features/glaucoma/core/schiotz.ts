@@ -50,7 +50,7 @@ export const SCHIOTZ_ROWS: readonly (readonly [reading: number, ...pressuresMmHg
   [20.0, null, null, null, 4.5],
 ];
 
-export type SchiotzResult =
+type SchiotzResult =
   | { status: 'tabulated'; pressureMmHg: number; isLowReading: boolean }
   | { status: 'belowTable' }
   | { status: 'outOfRange' };

@@ -16,7 +16,7 @@ export const CORRECTION_METHOD_IDS = [
   'chart545',
 ] as const;
 
-export type CorrectionMethodId = (typeof CORRECTION_METHOD_IDS)[number];
+type CorrectionMethodId = (typeof CORRECTION_METHOD_IDS)[number];
 
 interface CorrectionMethod {
   name: string;
@@ -54,7 +54,7 @@ export const CORRECTION_METHODS: Record<CorrectionMethodId, CorrectionMethod> =
     },
   };
 
-export interface CorrectionInputs {
+interface CorrectionInputs {
   measuredMmHg: number;
   cornealThicknessUm: number;
 }

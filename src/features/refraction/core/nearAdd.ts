@@ -27,7 +27,7 @@ const AGE_BANDS = [
   },
 ];
 
-export interface AmplitudeEstimates {
+interface AmplitudeEstimates {
   minimumAmplitudeD: number;
   meanAmplitudeD: number;
   maximumAmplitudeD: number;

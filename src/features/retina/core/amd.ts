@@ -7,7 +7,7 @@ export const AMD_LEVEL_IDS = [
   'late',
 ] as const;
 
-export type AmdLevel = (typeof AMD_LEVEL_IDS)[number];
+type AmdLevel = (typeof AMD_LEVEL_IDS)[number];
 
 export type DrusenSize = 'none' | 'small' | 'medium' | 'large';
 
@@ -48,7 +48,7 @@ const LEVELS_BY_DRUSEN: Record<
   large: { withoutPigment: 'intermediate', withPigment: 'intermediate' },
 };
 
-export interface AmdFindings {
+interface AmdFindings {
   largestDrusen: DrusenSize;
   hasPigmentaryAbnormality: boolean;
   hasAtrophyOrNeovascularization: boolean;

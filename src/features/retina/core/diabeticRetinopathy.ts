@@ -7,7 +7,7 @@ export const RETINOPATHY_LEVEL_IDS = [
   'proliferative',
 ] as const;
 
-export type RetinopathyLevel = (typeof RETINOPATHY_LEVEL_IDS)[number];
+type RetinopathyLevel = (typeof RETINOPATHY_LEVEL_IDS)[number];
 
 export const RETINOPATHY_LEVELS: Record<
   RetinopathyLevel,
@@ -49,7 +49,7 @@ const SEVERE_CRITERIA = [
   },
 ] as const;
 
-export interface RetinopathyFindings {
+interface RetinopathyFindings {
   hasMicroaneurysms: boolean;
   /** Any non-proliferative lesion other than a microaneurysm. A quadrant count above 0 implies it. */
   hasOtherLesions: boolean;

@@ -1,3 +1,5 @@
+import { removeRoundingError } from '../../../core/removeRoundingError';
+
 /** In prism dioptres per dioptre, for the gradient method only. */
 export const CUSTOMARY_ACA_RANGE = { min: 3, max: 5 };
 
@@ -32,7 +34,7 @@ export function calculateHeterophoriaAcaRatio(inputs: {
 export function compareWithCustomaryRange(
   acaRatio: number,
 ): 'Below' | 'Within' | 'Above' {
-  const displayedRatio = Math.round(10 * acaRatio + 1e-8) / 10;
+  const displayedRatio = Math.round(removeRoundingError(10 * acaRatio)) / 10;
   if (displayedRatio < CUSTOMARY_ACA_RANGE.min) {
     return 'Below';
   }

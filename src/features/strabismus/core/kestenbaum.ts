@@ -6,13 +6,13 @@ import { abbreviateMuscle, type MuscleDose } from './muscle';
 
 export const FACE_TURN_RANGE_DEG = { min: 15, max: 60 };
 
-export interface KestenbaumLevel {
+interface KestenbaumLevel {
   label: string;
   minTurnDeg: number;
   augmentationPercent: number;
 }
 
-export const KESTENBAUM_LEVELS: readonly KestenbaumLevel[] = [
+const KESTENBAUM_LEVELS: readonly KestenbaumLevel[] = [
   {
     label: 'Classic',
     minTurnDeg: FACE_TURN_RANGE_DEG.min,

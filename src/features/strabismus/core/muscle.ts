@@ -10,9 +10,9 @@ export const MUSCLE_NAMES = {
   IO: 'inferior oblique',
 } as const;
 
-export type MuscleCode = keyof typeof MUSCLE_NAMES;
+type MuscleCode = keyof typeof MUSCLE_NAMES;
 export type RectusCode = Exclude<MuscleCode, 'SO' | 'IO'>;
-export type SurgicalAction = 'recess' | 'resect';
+type SurgicalAction = 'recess' | 'resect';
 
 export interface Muscle<Code extends MuscleCode = MuscleCode> {
   eye: Eye;

@@ -14,7 +14,7 @@ const DEVIATION_TYPES = {
 
 export type ReflexDirection = keyof typeof DEVIATION_TYPES;
 
-export interface HirschbergEstimate {
+interface HirschbergEstimate {
   deviationType: (typeof DEVIATION_TYPES)[ReflexDirection];
   deviationPd: number;
   minimumPd: number;

@@ -3,10 +3,10 @@ import type { DataTable } from '../../../types/result';
 import { abbreviateMuscle, SIDE_LABELS, type Muscle } from './muscle';
 
 /** `none` is the answer "No difference". */
-export type StepAnswer = Eye | 'none';
+type StepAnswer = Eye | 'none';
 export type CycloverticalMuscle = Muscle<'SR' | 'IR' | 'SO' | 'IO'>;
 
-export interface ThreeStepAnswers {
+interface ThreeStepAnswers {
   hypertropicEye?: Eye;
   maxDeviationGaze?: StepAnswer;
   maxDeviationTilt?: StepAnswer;

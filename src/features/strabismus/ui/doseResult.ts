@@ -2,8 +2,8 @@ import type {
   BlockedResult,
   CalculatorResult,
 } from '../../../components/calculator/calculatorDefinition';
-import { EYE_LABELS } from '../../../core/eye';
 import { formatCompact, formatDecimal } from '../../../core/formatNumber';
+import { formatResultTitle } from '../../../core/resultTitle';
 import type { Eye } from '../../../types/records';
 import type { ResultSummary } from '../../../types/result';
 import {
@@ -91,7 +91,7 @@ export function createHorizontalResult(
     plans.some(plan => plan.deviationPd === 50);
   return {
     summary: {
-      title: `Table dose · ${EYE_LABELS[eye]}`,
+      title: formatResultTitle('Table dose', eye),
       ...(plans.length === 1
         ? describeRow(firstPlan, eye === 'both')
         : describeNeighboringRows(plans, deviationPd)),

@@ -13,6 +13,7 @@ import { listOptions } from '../../../components/ui/option';
 import { EYE_LABELS, EYE_OPTIONS } from '../../../core/eye';
 import { formatCompact, formatDecimal } from '../../../core/formatNumber';
 import { requireDefined } from '../../../core/requireDefined';
+import { formatResultTitle } from '../../../core/resultTitle';
 import type { Eye } from '../../../types/records';
 import { HIRSCHBERG_METHOD, PRISM_METHOD } from '../core/methods';
 import {
@@ -54,7 +55,7 @@ function createHirschbergResult(
     estimateHirschbergDeviation(displacementMm, direction);
   return {
     summary: {
-      title: `Hirschberg estimate · ${EYE_LABELS[eye]}`,
+      title: formatResultTitle('Hirschberg estimate', eye),
       value: formatDecimal(deviationPd, 0),
       unit: 'Δ',
       description: `The pattern fits a ${eye} ${deviationType}.`,

@@ -2,12 +2,11 @@ import type { DataTable } from '../../../types/result';
 import type { SightThreat } from './sightThreat';
 
 export type SoftTissueGrade = 'none' | 'mild' | 'moderate' | 'severe';
-export type GormanDiplopia =
-  'none' | 'intermittent' | 'inconstant' | 'constant';
+type GormanDiplopia = 'none' | 'intermittent' | 'inconstant' | 'constant';
 export type EugogoSeverity =
   'mild' | 'borderline' | 'moderateToSevere' | 'sightThreatening';
 
-export interface EugogoFindings {
+interface EugogoFindings {
   lidRetractionMm: number;
   softTissue: SoftTissueGrade;
   /** The excess over normal for ethnicity and sex, not the exophthalmometer reading. */
@@ -15,13 +14,13 @@ export interface EugogoFindings {
   diplopia: GormanDiplopia;
 }
 
-export interface EugogoFeature {
+interface EugogoFeature {
   label: string;
   criterion: string;
   isPresent: (findings: EugogoFindings) => boolean;
 }
 
-export const EUGOGO_FEATURES: readonly EugogoFeature[] = [
+const EUGOGO_FEATURES: readonly EugogoFeature[] = [
   {
     label: 'Lid retraction',
     criterion: '2 mm or more',

@@ -24,17 +24,14 @@ export const VISA_GRADES = {
   appearance: ['None', 'Mild', 'Moderate', 'Severe'],
 } as const;
 
-export type InflammatorySigns = Record<
-  keyof typeof INFLAMMATORY_SIGN_LABELS,
-  boolean
->;
+type InflammatorySigns = Record<keyof typeof INFLAMMATORY_SIGN_LABELS, boolean>;
 
 export interface InflammatoryFindings extends InflammatorySigns {
   chemosisPoints: number;
   lidEdemaPoints: number;
 }
 
-export interface VisaFindings extends InflammatoryFindings {
+interface VisaFindings extends InflammatoryFindings {
   hasOpticNeuropathy: boolean;
   diplopiaPoints: number;
   worstDuctionDeg: number;

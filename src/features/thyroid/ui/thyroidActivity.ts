@@ -9,9 +9,9 @@ import {
 import { createBandScaleDrawing } from '../../../components/result/bandScaleDrawing';
 import { listOptions } from '../../../components/ui/option';
 import type { SnellenAcuity } from '../../../core/acuityNotation';
-import { EYE_LABELS } from '../../../core/eye';
 import { createIndexes } from '../../../core/math';
 import { requireDefined } from '../../../core/requireDefined';
+import { formatResultTitle } from '../../../core/resultTitle';
 import type { ResultSummary, VectorDrawing } from '../../../types/result';
 import {
   ACTIVITY_SIGN_LABELS,
@@ -165,7 +165,7 @@ export default createCalculatorScreen({
     const activity = calculateActivityScore(values, progression);
     return {
       summary: {
-        title: `Clinical activity score · ${EYE_LABELS[values.eye]}`,
+        title: formatResultTitle('Clinical activity score', values.eye),
         value: String(activity.score),
         unit: `of ${activity.maximumScore}`,
         description: `${activity.isActive ? 'Active' : 'Not active'} (by the scoring convention)`,

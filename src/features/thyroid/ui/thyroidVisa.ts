@@ -4,7 +4,8 @@ import {
   createChoiceField,
   createNumberField,
 } from '../../../components/calculator/fields';
-import { EYE_LABELS, EYE_OPTIONS } from '../../../core/eye';
+import { EYE_OPTIONS } from '../../../core/eye';
+import { formatResultTitle } from '../../../core/resultTitle';
 import { VISA_METHOD } from '../core/methods';
 import { getSightThreatAlert, hasOpticNeuropathy } from '../core/sightThreat';
 import {
@@ -76,7 +77,7 @@ export default createCalculatorScreen({
     const { sections, totalPoints } = calculateVisaScore(findings);
     return {
       summary: {
-        title: `VISA total · ${EYE_LABELS[values.eye]}`,
+        title: formatResultTitle('VISA total', values.eye),
         value: String(totalPoints),
         unit: 'of 20',
         description:

@@ -17,6 +17,8 @@ const RANGES = [
   { name: 'faceCount', label: 'Faces', min: 0, max: 2, step: 1 },
   { name: 'faceDistanceMm', label: 'Face, mm', min: 150, max: 6000, step: 50 },
   { name: 'faceYawDeg', label: 'Face yaw', min: -40, max: 40, step: 1 },
+  { name: 'gazeRightDeg', label: 'Gaze right', min: -40, max: 40, step: 5 },
+  { name: 'gazeUpDeg', label: 'Gaze up', min: -40, max: 40, step: 5 },
 ] as const;
 
 const SWITCHES = [

@@ -13,6 +13,9 @@ export interface DeviceState {
   faceCount: number;
   faceDistanceMm: number;
   faceYawDeg: number;
+  /** Towards the patient's right. */
+  gazeRightDeg: number;
+  gazeUpDeg: number;
   failsWrites: boolean;
   failsDatabaseOpen: boolean;
   failsCapture: boolean;
@@ -32,6 +35,8 @@ export const INITIAL_DEVICE_STATE: DeviceState = {
   faceCount: 1,
   faceDistanceMm: 400,
   faceYawDeg: 0,
+  gazeRightDeg: 0,
+  gazeUpDeg: 0,
   failsWrites: false,
   failsDatabaseOpen: false,
   failsCapture: false,

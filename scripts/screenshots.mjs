@@ -53,11 +53,10 @@ try {
   for (const deviceName of options.device ?? Object.keys(DEVICES)) {
     const { count } = SHEET_LAYOUTS[deviceName];
     for (let start = 0; start < screens.length; start += count) {
-      const captures = await Promise.all(
-        screens
-          .slice(start, start + count)
-          .map(screen => captureScreen(browser, screen, deviceName)),
-      );
+      const captures = [];
+      for (const screen of screens.slice(start, start + count)) {
+        captures.push(await captureScreen(browser, screen, deviceName));
+      }
       const filePath = `screenshots/${deviceName}${options['large-text'] ? '-large-text' : ''}-${start / count + 1}.png`;
       await writeContactSheet(browser, filePath, captures);
       console.log(filePath);

@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { startApp } from './startup';
+
 interface CameraDistance {
   toolId: string;
   measuredAtMs: number;
@@ -14,6 +16,7 @@ export const cameraDistanceSlice = createSlice({
       payload,
     clearCameraDistance: () => null,
   },
+  extraReducers: builder => builder.addCase(startApp.fulfilled, () => null),
 });
 
 export const { recordCameraDistance, clearCameraDistance } =

@@ -25,6 +25,7 @@ export const colors = {
   warning: '#8A5300',
   warningSurface: '#FEF2E4',
   error: '#B42318',
+  errorDeep: '#7A1810',
   errorSurface: '#FEE4E2',
 } as const;
 

@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme';
 import type { ToolScreenProps } from '../../types/tool';
@@ -8,18 +9,20 @@ import { MethodRow } from '../result/MethodSheet';
 import { ResultView } from '../result/ResultView';
 import { SaveResultButtons } from '../result/SaveResultButtons';
 import { ToolHeader } from '../tool/ToolHeader';
+import { Button } from '../ui/Button';
 import { FooterColumn, ScrollColumn } from '../ui/Column';
 import { Screen } from '../ui/Screen';
 import type { CalculatorDefinition } from './calculatorDefinition';
 import { evaluateFields } from './evaluateFields';
 import type { Fields } from './field';
 import { FieldGrid } from './FieldGrid';
-import { KeyboardBar, useIsKeyboardVisible } from './KeyboardBar';
 import { PendingResultCard } from './PendingResultCard';
 import { resolveOutcome } from './resolveOutcome';
+import { ResultBar } from './ResultBar';
 import { ToolLinks } from './ToolLinks';
 import { useFieldFocus } from './useFieldFocus';
 import { useFieldTexts } from './useFieldTexts';
+import { useResultVisibility } from './useResultVisibility';
 
 const TWO_PANE_MIN_WIDTH = 720;
 
@@ -47,6 +50,8 @@ export function CalculatorScreen<FieldSet extends Fields>({
   const method =
     definition.selectMethod?.(evaluation.partialValues) ?? definition.method;
   const form = { texts, updateTexts, partialValues: evaluation.partialValues };
+  const visibility = useResultVisibility();
+  const isTyping = focus.focusedName !== null && isKeyboardVisible;
   const paneStyle = [styles.pane, hasTwoPanes && styles.sidePane];
 
   return (
@@ -55,6 +60,8 @@ export function CalculatorScreen<FieldSet extends Fields>({
       <ScrollColumn
         width={hasTwoPanes ? 'grid' : 'form'}
         style={hasTwoPanes && styles.twoPanes}
+        scrollRef={visibility.scrollRef}
+        onViewportChange={visibility.handleViewportChange}
       >
         <View style={paneStyle}>
           {definition.renderHeader?.(form)}
@@ -65,7 +72,7 @@ export function CalculatorScreen<FieldSet extends Fields>({
             focus={focus}
           />
         </View>
-        <View style={paneStyle}>
+        <View style={paneStyle} onLayout={visibility.handleResultLayout}>
           {definition.renderProgress?.(form)}
           {result ? (
             <ResultView
@@ -83,8 +90,26 @@ export function CalculatorScreen<FieldSet extends Fields>({
           {definition.renderReference?.(form)}
         </View>
       </ScrollColumn>
-      {focus.focusedName !== null && isKeyboardVisible ? (
-        <KeyboardBar outcome={outcome} focus={focus} />
+      {!isTyping && result && visibility.isBelowViewport && (
+        <ResultBar outcome={outcome}>
+          <Button
+            variant="text"
+            label="View"
+            onPress={visibility.scrollToResult}
+          />
+        </ResultBar>
+      )}
+      {isTyping ? (
+        <ResultBar outcome={outcome}>
+          {focus.hasNextField && (
+            <Button
+              variant="text"
+              label="Next"
+              onPress={focus.focusNextField}
+            />
+          )}
+          <Button variant="text" label="Done" onPress={Keyboard.dismiss} />
+        </ResultBar>
       ) : (
         <FooterColumn>
           <SaveResultButtons

@@ -33,7 +33,7 @@ export function MethodDetails({
         <Banner
           kind="warning"
           title={UNCHECKED_SOURCE_NOTICE}
-          message="Some figures here have not been compared with the original publication."
+          message="Some figures here could not be cross-checked against a source."
         />
       )}
       {paragraphs.map(paragraph => (

@@ -9,7 +9,10 @@ import {
 
 import { maxWidths, spacing } from '../../theme';
 import { useToneColors } from './ToneContext';
-import { useRevealFocusedInput } from './useRevealFocusedInput';
+import {
+  useScrollViewport,
+  type ScrollViewportOptions,
+} from './useScrollViewport';
 
 interface ColumnProps {
   children: ReactNode;
@@ -36,9 +39,14 @@ export function Column({
 
 export function ScrollColumn({
   style,
+  scrollRef,
+  onViewportChange,
   ...columnProps
-}: ColumnProps): ReactElement {
-  const { scrollProps, contentRef } = useRevealFocusedInput();
+}: ColumnProps & ScrollViewportOptions): ReactElement {
+  const { scrollProps, contentRef } = useScrollViewport({
+    scrollRef,
+    onViewportChange,
+  });
   return (
     <ScrollView
       {...scrollProps}

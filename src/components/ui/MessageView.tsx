@@ -45,7 +45,7 @@ export function MessageView({
             {message}
           </Typography>
         </View>
-        {action && <Button {...action} />}
+        {action && <Button {...action} style={styles.action} />}
         {children}
       </View>
     </ScrollView>
@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
+  action: { minWidth: 160 },
   text: { alignSelf: 'stretch', gap: 6 },
 });

@@ -57,7 +57,11 @@ function PresentedSheet({
     sheetRef.current?.dismiss();
   }
 
-  useEffect(() => sheetRef.current?.present(), []);
+  useEffect(() => {
+    // The sheet avoids only a keyboard that its own input opened.
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+  }, []);
   useAndroidBack(true, dismissSheet);
 
   return (

@@ -1,41 +1,34 @@
-import { useSyncExternalStore, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { formatHeadline } from '../../core/resultText';
 import { BAR_FONT_SCALE_LIMIT, colors, spacing } from '../../theme';
-import { Button } from '../ui/Button';
 import { ToneContext } from '../ui/ToneContext';
 import { Typography } from '../ui/Typography';
 import type { Outcome } from './resolveOutcome';
-import type { FieldFocus } from './useFieldFocus';
 
-function subscribeToKeyboard(onChange: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => subscriptions.forEach(subscription => subscription.remove());
-}
-
-export function useIsKeyboardVisible(): boolean {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
-}
-
-/** Sits above the keyboard, and keeps the result in view while the form is typed. */
-export function KeyboardBar({
-  outcome: { result, pending },
-  focus,
-}: {
+interface ResultBarProps {
   outcome: Outcome;
-  focus: FieldFocus;
-}): ReactElement {
+  /** Text buttons at the trailing edge. */
+  children: ReactNode;
+}
+
+/** The result in one line, for when the keyboard or a long form hides its card. */
+export function ResultBar({
+  outcome: { result, pending },
+  children,
+}: ResultBarProps): ReactElement {
+  const isUrgent = result?.summary.alert !== undefined;
   return (
     <ToneContext value="dark">
-      <View style={styles.bar}>
+      <View
+        testID="result-bar"
+        style={[styles.bar, isUrgent && styles.urgentBar]}
+      >
         <View style={styles.text}>
           <Typography
             variant="overline"
-            color="accent"
+            color={isUrgent ? 'text' : 'accent'}
             numberOfLines={1}
             maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
           >
@@ -43,16 +36,13 @@ export function KeyboardBar({
           </Typography>
           <Typography
             variant={result ? 'heading' : 'caption'}
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
           >
             {result ? formatHeadline(result.summary) : pending.message}
           </Typography>
         </View>
-        {focus.hasNextField && (
-          <Button variant="text" label="Next" onPress={focus.focusNextField} />
-        )}
-        <Button variant="text" label="Done" onPress={Keyboard.dismiss} />
+        {children}
       </View>
     </ToneContext>
   );
@@ -67,5 +57,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     backgroundColor: colors.espresso,
   },
+  urgentBar: { backgroundColor: colors.errorDeep },
   text: { flex: 1 },
 });

@@ -85,7 +85,7 @@ describe.each(DEVICES)('pixel ratio $pixelRatio, insets $insets', device => {
     for (const percent of [25, 10, 2.5]) {
       await page.getByText(`${percent}%`, { exact: true }).waitFor();
       errors.push(await measureWorstError(page, 2 - Math.log10(percent), 5));
-      await activate(page, 'button', 'Contrast');
+      await activate(page, 'button', `${percent}%`);
     }
     expect(Math.max(...errors)).toBeLessThan(MAX_LOG_ERROR);
   });

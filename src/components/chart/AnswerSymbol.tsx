@@ -36,7 +36,7 @@ export function AnswerSymbol({
       />
     );
   }
-  const text = character ? `${name} ${character}` : name;
+  const text = character && !isCompact ? `${name} ${character}` : name;
   const wordVariant = isCompact ? 'micro' : 'label';
   return (
     <Typography

@@ -68,10 +68,9 @@ export default function LowContrastAcuityScreen({
         forcesMaxBrightness
         action={{
           icon: 'contrast',
-          label: 'Contrast',
+          label: `${percent}%`,
           onPress: () => setPercent(nextPercent),
         }}
-        getLevelPillLabel={() => `${percent}%`}
         pills={pills}
         settingsForm={
           <>

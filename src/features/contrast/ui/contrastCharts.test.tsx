@@ -128,10 +128,10 @@ describe('low-contrast acuity', () => {
   it('cycles through 25%, 10% and 2.5%', async () => {
     await renderTool('low-contrast-acuity');
     const grays = [];
-    for (let pressCount = 0; pressCount < 4; pressCount++) {
+    for (const label of ['25%', '10%', '2.5%', '25%']) {
       const { payload } = screen.getByTestId('base-gray').props.fill;
       grays.push(payload % 256);
-      await press('Contrast');
+      await press(label);
     }
     // The sRGB codes below luminances of 0.75, 0.90 and 0.975.
     expect(grays).toEqual([224, 243, 252, 224]);
@@ -139,7 +139,7 @@ describe('low-contrast acuity', () => {
 
   it('names the contrast in its score', async () => {
     await renderTool('low-contrast-acuity', { pxPerMm: 18 });
-    await press('Contrast');
+    await press('25%');
     await choose('Line 0.1');
     await startTest();
     await markPage();

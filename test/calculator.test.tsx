@@ -5,7 +5,7 @@ import { createFakeServices } from './fakes/createFakeServices';
 import {
   enterText,
   flushPromises,
-  press,
+  pressControl,
   renderTool,
   saveWithLabel,
 } from './renderApp';
@@ -58,13 +58,13 @@ describe('calculator screen', () => {
 
   it('negates a field with its sign control', async () => {
     await renderWithResult();
-    await press('Change sign of Sphere');
+    await pressControl('Change sign of Sphere');
     expect(screen.getByText('−3.00 / +1.00 × 180°')).toBeOnTheScreen();
   });
 
   it('empties the fields on Clear', async () => {
     await renderWithResult();
-    await press('Clear');
+    await pressControl('Clear');
     expect(screen.getByLabelText('Sphere')).toHaveDisplayValue('');
   });
 
@@ -75,7 +75,7 @@ describe('calculator screen', () => {
 
   it('opens the method sheet', async () => {
     await renderWithResult();
-    await press('Method and source');
+    await pressControl('Method and source');
     expect(
       await screen.findByText('Spherical equivalent = sphere + cylinder ÷ 2'),
     ).toBeOnTheScreen();
@@ -108,7 +108,7 @@ describe('saving a calculation', () => {
   it('writes once for a double tap', async () => {
     const services = await renderWithResult();
     const saveResult = jest.spyOn(services.repository, 'saveResult');
-    await press('Save result');
+    await pressControl('Save result');
     const saveButton = screen.getByRole('button', { name: 'Save' });
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
@@ -137,7 +137,7 @@ describe('saving a calculation', () => {
         throw new Error('timeout');
       });
     await saveWithLabel(services, 'Case 1');
-    await press('Save');
+    await pressControl('Save');
     expect(await services.repository.listResults({ limit: 10 })).toHaveLength(
       1,
     );
@@ -160,7 +160,7 @@ describe('with the keyboard open', () => {
 
   it('moves to the following field on Next', async () => {
     await focusField('Sphere');
-    await press('Next');
+    await pressControl('Next');
     expect(
       TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'],
     ).toBe('Cylinder');

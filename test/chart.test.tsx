@@ -9,10 +9,10 @@ import { getAnswerKeyNames, openSheet } from './chartActions';
 import { createFakeServices } from './fakes/createFakeServices';
 import { measurePathBounds } from './measurePathBounds';
 import {
-  choose,
+  chooseOption,
   enterText,
   flushPromises,
-  press,
+  pressControl,
   renderTool,
 } from './renderApp';
 
@@ -42,7 +42,7 @@ async function swipeChart(translationY) {
 describe('acuity chart', () => {
   it('shows the line in logMAR, Snellen and decimal', async () => {
     await renderTool('tumbling-e');
-    await choose('Line 0.3');
+    await chooseOption('Line 0.3');
     expect(screen.getByTestId('readout')).toHaveTextContent(
       '0.30logMAR6/12Snellen0.50Decimal',
     );
@@ -50,7 +50,7 @@ describe('acuity chart', () => {
 
   it('shows feet notation when the unit is feet', async () => {
     await renderTool('tumbling-e', { preferences: { distanceUnit: 'ft' } });
-    await choose('Line 0.3');
+    await chooseOption('Line 0.3');
     expect(screen.getByText('20/40')).toBeOnTheScreen();
   });
 
@@ -73,13 +73,13 @@ describe('acuity chart', () => {
       pxPerMm: 18,
       preferences: { 'distanceMm:tumbling-e': 1000 },
     });
-    await choose('Line 0.0');
+    await chooseOption('Line 0.0');
     expect(getOptotypeHeightDp()).toBeCloseTo((1.45444 * 18) / 3, 3);
   });
 
   it('moves to the next smaller line on a swipe up', async () => {
     await renderTool('tumbling-e');
-    await choose('Line 0.3');
+    await chooseOption('Line 0.3');
     await swipeChart(-80);
     expect(screen.getByText('6/9.5')).toBeOnTheScreen();
   });
@@ -98,7 +98,7 @@ describe('acuity chart', () => {
     await renderTool('tumbling-e', {
       preferences: { 'distanceMm:tumbling-e': 6000 },
     });
-    await choose('Line 1.0');
+    await chooseOption('Line 1.0');
     expect(screen.getByText('Too large at this distance')).toBeOnTheScreen();
     expect(screen.queryByTestId('optotypes')).toBeNull();
   });
@@ -108,7 +108,7 @@ describe('acuity chart', () => {
       pxPerMm: 10,
       preferences: { 'distanceMm:tumbling-e': 400 },
     });
-    await choose('Line −0.1');
+    await chooseOption('Line −0.1');
     expect(screen.getByText('Below display resolution')).toBeOnTheScreen();
   });
 
@@ -131,47 +131,47 @@ describe('acuity chart', () => {
 
   it('gives the same answer key in mirror mode', async () => {
     await renderTool('tumbling-e');
-    await press('Answers');
+    await pressControl('Answers');
     const expectedNames = getAnswerKeyNames();
-    await press('Mirror');
+    await pressControl('Mirror');
     expect(getAnswerKeyNames()).toEqual(expectedNames);
   });
 
   it('shows several lines in the multi-line view', async () => {
     await renderTool('logmar-chart');
     await openSheet();
-    await choose('Multi-line');
+    await chooseOption('Multi-line');
     expect(screen.getAllByTestId('optotypes')).toHaveLength(6);
   });
 
   it('keeps messages and answers out of the stimulus view', async () => {
     await renderTool('logmar-chart');
-    await press('Answers');
+    await pressControl('Answers');
     const stimulus = within(screen.getByTestId('stimulus'));
     expect(stimulus.queryAllByText(/./)).toEqual([]);
-    await choose('Line 1.3');
+    await chooseOption('Line 1.3');
     expect(stimulus.queryAllByText(/./)).toEqual([]);
   });
 
   it('keeps the answer key open across lines when the patient cannot read it', async () => {
     await renderTool('logmar-chart');
-    await press('Answers');
-    await choose('Line 0.1');
+    await pressControl('Answers');
+    await chooseOption('Line 0.1');
     expect(screen.getByTestId('answer-key')).toBeOnTheScreen();
   });
 
   it('closes the answer key on a new line when the patient could read it', async () => {
     await renderTool('near-chart');
-    await choose('Line 0.3');
-    await press('Answers');
+    await chooseOption('Line 0.3');
+    await pressControl('Answers');
     expect(screen.getByTestId('answer-key')).toBeOnTheScreen();
-    await choose('Line 0.2');
+    await chooseOption('Line 0.2');
     expect(screen.queryByTestId('answer-key')).toBeNull();
   });
 
   it('reopens with its last settings', async () => {
     const services = await renderTool('tumbling-e');
-    await press('Mirror');
+    await pressControl('Mirror');
     screen.unmount();
     await renderTool('tumbling-e', { services });
     expect(screen.getByText('Mirrored')).toBeOnTheScreen();
@@ -179,7 +179,7 @@ describe('acuity chart', () => {
 
   it('does not carry mirror mode into another chart', async () => {
     const services = await renderTool('tumbling-e');
-    await press('Mirror');
+    await pressControl('Mirror');
     screen.unmount();
     await renderTool('landolt-c', { services });
     expect(screen.queryByText('Mirrored')).toBeNull();
@@ -196,7 +196,7 @@ describe('acuity chart', () => {
   it('keeps the screen awake only while it is open', async () => {
     const { device } = await renderTool('tumbling-e');
     expect(device.isKeptAwake).toBe(true);
-    await press('Back');
+    await pressControl('Back');
     expect(device.isKeptAwake).toBe(false);
   });
 });

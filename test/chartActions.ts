@@ -1,6 +1,12 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { choose, flushPromises, layOut, PHONE_FIELD, press } from './renderApp';
+import {
+  chooseOption,
+  flushPromises,
+  layOutView,
+  PHONE_FIELD,
+  pressControl,
+} from './renderApp';
 
 /** The names in the first row of the answer key, in reading order. */
 export function getAnswerKeyNames() {
@@ -16,11 +22,11 @@ export async function startTest({
   correction = 'Worn',
   fieldSize = PHONE_FIELD,
 } = {}) {
-  await press(buttonName);
-  await choose(eye);
-  await choose(correction);
-  await press('Start');
-  layOut('stimulus', fieldSize);
+  await pressControl(buttonName);
+  await chooseOption(eye);
+  await chooseOption(correction);
+  await pressControl('Start');
+  layOutView('stimulus', fieldSize);
   await flushPromises();
 }
 
@@ -29,12 +35,12 @@ export async function markPage(errorCount = 0) {
   for (let index = 0; index < errorCount; index++) {
     fireEvent.press(screen.getAllByRole('checkbox')[index]);
   }
-  await press('Next');
+  await pressControl('Next');
 }
 
 /** Opens a sheet, which appears on the next animation frame. Needs fake timers. */
 export async function openSheet(buttonName = 'Test settings') {
-  await press(buttonName);
+  await pressControl(buttonName);
   await act(() => jest.advanceTimersByTimeAsync(100));
 }
 

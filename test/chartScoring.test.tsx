@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { getResultLabel, markPage, startTest, openSheet } from './chartActions';
 import {
-  choose,
-  layOut,
+  chooseOption,
+  layOutView,
   PHONE_FIELD,
-  press,
+  pressControl,
   renderTool,
   saveWithLabel,
 } from './renderApp';
@@ -33,8 +33,8 @@ function getOptotypePath() {
 describe('chart scoring', () => {
   it('cannot start until the eye and the correction are chosen', async () => {
     await renderChart(0.3);
-    await press('Score');
-    await choose('Worn');
+    await pressControl('Score');
+    await chooseOption('Worn');
     expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
   });
 
@@ -51,7 +51,7 @@ describe('chart scoring', () => {
     const services = await renderChart(0.3, { pxPerMm: null });
     await startTest({ eye: 'Both eyes', correction: 'Not worn' });
     await markPage();
-    await press('None read');
+    await pressControl('None read');
     const { content } = await saveWithLabel(services, 'Visit 1');
     expect(content.inputs).toEqual([
       { label: 'Eye', value: 'Both eyes' },
@@ -78,7 +78,7 @@ describe('chart scoring', () => {
   it('marks only the optotypes on screen as not read', async () => {
     await renderChart(0.9);
     await startTest();
-    await press('None read');
+    await pressControl('None read');
     expect(screen.getByText('4–5 of 5')).toBeOnTheScreen();
   });
 
@@ -93,7 +93,7 @@ describe('chart scoring', () => {
     await renderChart(0.3);
     await startTest();
     await markPage();
-    await press('Finish');
+    await pressControl('Finish');
     expect(getResultLabel()).toBe('Acuity · Right eye: ≤ 0.30 logMAR');
   });
 
@@ -102,7 +102,7 @@ describe('chart scoring', () => {
     await startTest();
     const expectedPath = getOptotypePath();
     await markPage();
-    await press('Undo');
+    await pressControl('Undo');
     expect(getOptotypePath()).toBe(expectedPath);
   });
 
@@ -110,8 +110,8 @@ describe('chart scoring', () => {
     await renderChart(0.3);
     await startTest();
     await markPage();
-    await press('None read');
-    await press('Undo the last answer');
+    await pressControl('None read');
+    await pressControl('Undo the last answer');
     expect(screen.getByTestId('readout')).toHaveTextContent(/^0.20/);
   });
 
@@ -132,7 +132,7 @@ describe('chart scoring', () => {
     await renderChart(0.1);
     await startTest();
     expect(screen.getByRole('checkbox', { name: 'Target 1' })).toBeChecked();
-    await press('Answers');
+    await pressControl('Answers');
     expect(
       screen.getByRole('checkbox', { name: /^Target 1, [A-Z]$/ }),
     ).toBeChecked();
@@ -141,7 +141,7 @@ describe('chart scoring', () => {
   it('accepts no marks while a smaller field cannot hold the line', async () => {
     await renderChart(1.3);
     await startTest();
-    layOut('stimulus', { width: 700, height: 150 });
+    layOutView('stimulus', { width: 700, height: 150 });
     expect(screen.getByText('Too large at this distance')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
   });
@@ -150,8 +150,8 @@ describe('chart scoring', () => {
     await renderChart(0.3);
     await startTest();
     await markPage();
-    await press('Back');
-    await press('Keep');
+    await pressControl('Back');
+    await pressControl('Keep');
     expect(screen.getByTestId('readout')).toHaveTextContent(/^0.20/);
   });
 
@@ -160,8 +160,8 @@ describe('chart scoring', () => {
     await startTest();
     await markPage();
     await saveWithLabel(services, 'Visit 1');
-    await press('Back');
-    layOut('stimulus', PHONE_FIELD);
+    await pressControl('Back');
+    layOutView('stimulus', PHONE_FIELD);
     expect(screen.getByRole('button', { name: 'Score' })).toBeEnabled();
   });
 
@@ -169,7 +169,7 @@ describe('chart scoring', () => {
     await renderChart(0.3);
     await startTest();
     await markPage();
-    await press('None read');
+    await pressControl('None read');
     await startTest({ buttonName: 'Test again', eye: 'Left eye' });
     expect(screen.getByText('Left eye · 1.0 m')).toBeOnTheScreen();
     expect(screen.getByTestId('readout')).toHaveTextContent(/^0.30/);

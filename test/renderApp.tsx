@@ -63,7 +63,7 @@ export async function renderApp({
 }
 
 /** Jest has no layout engine, so a test reports the size that a view would get. */
-export function layOut(testId, size) {
+export function layOutView(testId, size) {
   fireEvent(screen.getByTestId(testId), 'layout', {
     persist() {},
     nativeEvent: { layout: { x: 0, y: 0, ...size } },
@@ -95,24 +95,24 @@ export async function renderTool(
   await flushPromises();
   screen.getByTestId(`tool-${toolId}`);
   if (screen.queryByTestId('stimulus')) {
-    layOut('stimulus', fieldSize);
+    layOutView('stimulus', fieldSize);
   }
   return services;
 }
 
 /** Presses the control with this accessible name. Pass `container` where the name occurs twice. */
-export async function press(name, role = 'button', container = screen) {
+export async function pressControl(name, role = 'button', container = screen) {
   fireEvent.press(container.getByRole(role, { name }));
   await flushPromises();
 }
 
 export async function openTab(name) {
-  await press(name, 'tab');
+  await pressControl(name, 'tab');
   await waitForTabTransition();
 }
 
-export async function choose(name, container = screen) {
-  await press(name, 'radio', container);
+export async function chooseOption(name, container = screen) {
+  await pressControl(name, 'radio', container);
 }
 
 export async function enterText(label, text, container = screen) {
@@ -127,7 +127,7 @@ export function withinField(fieldName) {
 
 /** Picks a value in a SelectField, through the iOS picker. */
 export async function pickOption(label, value) {
-  await press(label, 'combobox');
+  await pressControl(label, 'combobox');
   const picker = screen.getByTestId('ios_picker');
   const index = picker.props.items.findIndex(item => item.value === value);
   fireEvent(picker, 'valueChange', value, index);
@@ -141,9 +141,9 @@ export async function saveWithLabel(
   label,
   buttonName = 'Save result',
 ) {
-  await press(buttonName);
+  await pressControl(buttonName);
   await enterText('Label', label);
-  await press('Save');
+  await pressControl('Save');
   const [newestItem] = await services.repository.listResults({ limit: 1 });
   return newestItem && services.repository.getResult(newestItem.id);
 }

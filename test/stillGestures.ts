@@ -6,7 +6,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
-import { flushPromises, layOut } from './renderApp';
+import { flushPromises, layOutView } from './renderApp';
 
 /** Where the still's transform draws a photo pixel, in the editor's view. */
 export function locateOnStill({ x, y }) {
@@ -21,7 +21,7 @@ export function locateOnStill({ x, y }) {
 }
 
 export function layOutStill() {
-  layOut('still-view', { width: 390, height: 480 });
+  layOutView('still-view', { width: 390, height: 480 });
 }
 
 /** Taps the marking screen where it shows `photoPoint`. */

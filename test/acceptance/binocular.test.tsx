@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { press, renderApp } from '../renderApp';
+import { pressControl, renderApp } from '../renderApp';
 
 it('check 6, Home order: binocular tools come first for the strabismus subspecialty', async () => {
   await renderApp({ subspecialty: 'strabismus' });
@@ -22,7 +22,11 @@ it('check 6, Home order: binocular tools come first for the strabismus subspecia
 it('check 11, Red/green tests: Worth 4 Dot prompts for calibration when there is no glasses profile', async () => {
   await renderApp({ subspecialty: 'strabismus', hasGlasses: false });
 
-  await press('Worth 4 Dot', 'button', within(screen.getByTestId('for-you')));
+  await pressControl(
+    'Worth 4 Dot',
+    'button',
+    within(screen.getByTestId('for-you')),
+  );
 
   expect(
     await screen.findByRole('heading', { name: 'Calibrate red/green glasses' }),

@@ -1,27 +1,27 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../fakes/createFakeServices';
-import { enterText, press, renderTool, setAppState } from '../renderApp';
+import { enterText, pressControl, renderTool, setAppState } from '../renderApp';
 
 async function measureWithCameraDenied() {
   const services = createFakeServices();
   services.device.permission = 'denied';
   await renderTool('logmar-chart', { services });
-  await press('Measure distance');
+  await pressControl('Measure distance');
   return services;
 }
 
 it('check 7, Camera denied: "Measure distance" shows manual entry and a settings prompt', async () => {
   const { cameraPermission } = await measureWithCameraDenied();
   expect(screen.getByLabelText('Distance')).toBeOnTheScreen();
-  await press('Open settings');
+  await pressControl('Open settings');
   expect(cameraPermission.openSettings).toHaveBeenCalledTimes(1);
 });
 
 it('applies a manual distance to the chart while the camera is denied', async () => {
   await measureWithCameraDenied();
   await enterText('Distance', '2.5');
-  await press('Use distance');
+  await pressControl('Use distance');
   expect(screen.getByText(/· 2.5 m$/)).toBeOnTheScreen();
 });
 

@@ -4,11 +4,11 @@ import { createSampleResult } from '../../dev/sampleData';
 import { createFakeServices } from '../fakes/createFakeServices';
 import { measurePathBounds } from '../measurePathBounds';
 import {
-  choose,
+  chooseOption,
   enterText,
   launchApp,
   openTab,
-  press,
+  pressControl,
   renderApp,
   renderTool,
   saveWithLabel,
@@ -16,10 +16,10 @@ import {
 
 it('check 1, First launch: Continue stays disabled until the acknowledgement is ticked', async () => {
   await launchApp();
-  await press('Continue');
+  await pressControl('Continue');
   expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
 
-  await press(/I am a qualified eye-care professional/, 'checkbox');
+  await pressControl(/I am a qualified eye-care professional/, 'checkbox');
   expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
 });
 
@@ -28,7 +28,7 @@ it('check 2, Card calibration: at 10 px/mm and 6 m the logMAR 0 E is 8.7 mm high
     pxPerMm: 10,
     preferences: { 'distanceMm:tumbling-e': 6000 },
   });
-  await choose('Line 0.0');
+  await chooseOption('Line 0.0');
 
   const heightPx =
     measurePathBounds(screen.getByTestId('optotypes').props.d).height *
@@ -43,18 +43,18 @@ it('check 9, Saved results: a result that is saved, renamed and deleted leaves t
   await enterText('Axial length', '23.5');
   await enterText('Mean K', '44.0');
   await saveWithLabel(services, 'Test A');
-  await press('Back');
+  await pressControl('Back');
   await openTab('Saved');
 
-  await press('Test A');
-  await press('Rename');
+  await pressControl('Test A');
+  await pressControl('Rename');
   await enterText('Label', 'Test B');
-  await press('Save');
-  await press('Back');
+  await pressControl('Save');
+  await pressControl('Back');
 
-  await press('Test B');
-  await press('Delete result');
-  await press('Delete');
+  await pressControl('Test B');
+  await pressControl('Delete result');
+  await pressControl('Delete');
 
   expect(screen.getByText('No saved results yet')).toBeOnTheScreen();
 });
@@ -69,8 +69,8 @@ it('check 12, Erase all data: confirming returns to first run with nothing store
   device.imageUris.add('photo.jpg');
   await renderApp({ services, tab: 'Settings' });
 
-  await press('Erase all data');
-  await press('Erase everything');
+  await pressControl('Erase all data');
+  await pressControl('Erase everything');
 
   expect(
     await screen.findByRole('checkbox', { name: /I am a qualified/ }),

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import { loadNativeMotion } from '../motion/mockNativeSensors';
-import { enterText, press, renderTool } from '../renderApp';
+import { enterText, pressControl, renderTool } from '../renderApp';
 
 const { nativeMotion, emitRawSample, display } = loadNativeMotion();
 
@@ -39,10 +39,10 @@ it.each([
     await act(() => jest.advanceTimersByTimeAsync(1));
 
     act(() => emitRawSample('gravity', { x, y, z }));
-    await press('Head is level');
-    await press('Set target axis');
+    await pressControl('Head is level');
+    await pressControl('Set target axis');
     await enterText('Target axis', '90');
-    await press('Set target');
+    await pressControl('Set target');
 
     expect(screen.getByLabelText('Difference: 5°')).toBeOnTheScreen();
     expect(screen.getByLabelText(`Axis: ${expectedAxis}`)).toBeOnTheScreen();

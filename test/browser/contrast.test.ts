@@ -1,6 +1,6 @@
 import { PNG } from 'pngjs';
 
-import { activate } from './chartControls';
+import { activateControl } from './chartControls';
 import { listInkRegions } from './inkRegions';
 import { setUpBrowser } from './pixels';
 
@@ -69,7 +69,7 @@ describe.each(DEVICES)('pixel ratio $pixelRatio, insets $insets', device => {
     const { page } = await openChart('tool=letter-contrast', device);
     const errors = [];
     for (const label of STEP_LABELS) {
-      await activate(page, 'radio', `Step ${label}`);
+      await activateControl(page, 'radio', `Step ${label}`);
       await page.getByTestId('readout').getByText(label).waitFor();
       errors.push(await measureWorstError(page, Number(label), 3));
     }
@@ -85,7 +85,7 @@ describe.each(DEVICES)('pixel ratio $pixelRatio, insets $insets', device => {
     for (const percent of [25, 10, 2.5]) {
       await page.getByText(`${percent}%`, { exact: true }).waitFor();
       errors.push(await measureWorstError(page, 2 - Math.log10(percent), 5));
-      await activate(page, 'button', `${percent}%`);
+      await activateControl(page, 'button', `${percent}%`);
     }
     expect(Math.max(...errors)).toBeLessThan(MAX_LOG_ERROR);
   });

@@ -1,4 +1,4 @@
-import { activate, withSettings } from './chartControls';
+import { activateControl, withSettings } from './chartControls';
 import { listInkRegions, measureRegionHeightPx } from './inkRegions';
 import { captureStimulus, measureInkHeightPx, setUpBrowser } from './pixels';
 
@@ -89,12 +89,12 @@ it.each([
     const page = await openChart(toolId, { pixelRatio, ...setup });
     await withSettings(page, () =>
       isCrowded
-        ? activate(page, 'switch', 'Crowding bars')
-        : activate(page, 'radio', 'Single'),
+        ? activateControl(page, 'switch', 'Crowding bars')
+        : activateControl(page, 'radio', 'Single'),
     );
     const measuredPaths = new Set();
     while (measuredPaths.size < optotypeCount) {
-      await activate(page, 'radio', 'Line 0.1');
+      await activateControl(page, 'radio', 'Line 0.1');
       const path = await page.getByTestId('optotypes').getAttribute('d');
       if (!measuredPaths.has(path)) {
         measuredPaths.add(path);
@@ -121,7 +121,7 @@ it.each([
       expectedHeightPx,
     );
 
-    await activate(page, 'button', 'Text');
+    await activateControl(page, 'button', 'Text');
     const image = await captureStimulus(page);
 
     // Dots aside, the shortest glyphs are the flat-topped i, v, w and x.

@@ -11,9 +11,9 @@ const EYES = [
 ];
 const FOCAL_LENGTH_RATIO = 0.75;
 
-const press = (page, name) =>
+const clickButton = (page, name) =>
   page.getByRole('button', { name, exact: true }).last().click();
-const choose = (page, name) =>
+const clickRadio = (page, name) =>
   page.getByRole('radio', { name, exact: true }).click();
 const updateDevice = (page, changes) =>
   page.evaluate(value => window.previewDevice.update(value), changes);
@@ -35,7 +35,7 @@ async function locateOnStill(page, { faceDistanceMm, rollDeg }, xMm, yMm) {
 
 async function markPoint(page, scene, xMm, yMm, buttonName = 'Next') {
   await page.mouse.click(...(await locateOnStill(page, scene, xMm, yMm)));
-  await press(page, buttonName);
+  await clickButton(page, buttonName);
 }
 
 async function readBrightness(page, [x, y]) {
@@ -61,9 +61,9 @@ it('measures distance from eye separation within 2% and applies it to the chart'
     { faceDistanceMm: 2000, rollDeg: -10, faceYawDeg: 0 },
   ]) {
     await updateDevice(page, scene);
-    await press(page, 'Measure distance');
-    await press(page, 'Take photo');
-    await choose(page, 'Adult average, 63 mm');
+    await clickButton(page, 'Measure distance');
+    await clickButton(page, 'Take photo');
+    await clickRadio(page, 'Adult average, 63 mm');
     expect(
       Math.abs((await readDistanceMm(page)) / scene.faceDistanceMm - 1),
     ).toBeLessThan(0.02);
@@ -76,19 +76,19 @@ it('measures distance from eye separation within 2% and applies it to the chart'
 it('measures distance from a marked iris within 2%, after calibrating the camera', async () => {
   const { page } = await openPreview('tool=distance-meter');
   await updateDevice(page, { reportsFocalLength: false, faceDistanceMm: 600 });
-  await press(page, 'Take photo');
+  await clickButton(page, 'Take photo');
   await page.getByLabel('Measured distance').fill('60');
   await page.getByLabel('Interpupillary distance').fill('63');
-  await press(page, 'Save calibration');
+  await clickButton(page, 'Save calibration');
 
   const scene = { faceDistanceMm: 500, rollDeg: 0 };
   await updateDevice(page, scene);
-  await press(page, 'Take photo');
-  await choose(page, 'Iris width');
-  await press(page, 'Mark the iris');
+  await clickButton(page, 'Take photo');
+  await clickRadio(page, 'Iris width');
+  await clickButton(page, 'Mark the iris');
   await page.mouse.click(...(await locateOnStill(page, scene, -31.5, 0)));
-  await press(page, 'Zoom in');
-  await press(page, 'Zoom in');
+  await clickButton(page, 'Zoom in');
+  await clickButton(page, 'Zoom in');
   await markPoint(page, scene, -37.35, 0);
   await markPoint(page, scene, -25.65, 0, 'Done');
   expect(Math.abs((await readDistanceMm(page)) / 500 - 1)).toBeLessThanOrEqual(
@@ -105,11 +105,11 @@ it.each([
     const scene = { faceDistanceMm: 250, rollDeg };
     const { page, errors } = await openPreview('tool=lid-measurement');
     await updateDevice(page, scene);
-    await choose(page, 'Both eyes');
-    await choose(page, scale);
-    await choose(page, average);
-    await press(page, 'Open the camera');
-    await press(page, 'Take photo');
+    await clickRadio(page, 'Both eyes');
+    await clickRadio(page, scale);
+    await clickRadio(page, average);
+    await clickButton(page, 'Open the camera');
+    await clickButton(page, 'Take photo');
     for (const { centerMm } of EYES) {
       // The pixels agree with the geometry: the white reflex, inside the black pupil.
       await expect(
@@ -131,8 +131,8 @@ it.each([
       ]) {
         await markPoint(page, scene, centerMm + nasalSign * nasalMm, yMm);
       }
-      await press(page, 'No sclera shows');
-      await press(page, 'No sclera shows');
+      await clickButton(page, 'No sclera shows');
+      await clickButton(page, 'No sclera shows');
     }
 
     await page.getByTestId('result-card').waitFor();
@@ -160,9 +160,9 @@ it.each([
 it('drags a point with the pointer', async () => {
   const scene = { faceDistanceMm: 400, rollDeg: 0 };
   const { page } = await openPreview('tool=distance-meter');
-  await press(page, 'Take photo');
-  await choose(page, 'Iris width');
-  await press(page, 'Mark the iris');
+  await clickButton(page, 'Take photo');
+  await clickRadio(page, 'Iris width');
+  await clickButton(page, 'Mark the iris');
   await markPoint(page, scene, -37.35, 0);
   const [x, y] = await locateOnStill(page, scene, -25.65, 0);
   await page.mouse.click(x, y);
@@ -170,7 +170,7 @@ it('drags a point with the pointer', async () => {
   await page.mouse.down();
   await page.mouse.move(x + 40, y + 30, { steps: 10 });
   await page.mouse.up();
-  await press(page, 'Done');
+  await clickButton(page, 'Done');
   // The marked width has about doubled.
   expect(await readDistanceMm(page)).toBeLessThan(250);
 });
@@ -178,15 +178,15 @@ it('drags a point with the pointer', async () => {
 it('takes nine photos and saves their composite', async () => {
   const { page, errors } = await openPreview('tool=nine-gaze');
   for (let index = 0; index < 9; index++) {
-    await press(page, 'Take photo');
+    await clickButton(page, 'Take photo');
     await page
       .getByRole('button', { name: /^Retake/ })
       .nth(index)
       .waitFor();
   }
-  await press(page, 'Share image');
-  await press(page, 'Save result');
-  await press(page, 'Save');
+  await clickButton(page, 'Share image');
+  await clickButton(page, 'Save result');
+  await clickButton(page, 'Save');
   await page.getByText('Result saved').waitFor();
   expect(errors).toEqual([]);
 });

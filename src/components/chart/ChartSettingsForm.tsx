@@ -4,10 +4,9 @@ import { ACUITY_LINES, formatSnellen } from '../../core/acuityNotation';
 import { formatDecimal } from '../../core/formatNumber';
 import { useDistanceUnit } from '../../hooks/usePreference';
 import type { ToolDefinition } from '../../types/tool';
-import { FormField } from '../ui/FormField';
 import { Grid } from '../ui/Grid';
 import { listOptions } from '../ui/option';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { SegmentedField } from '../ui/SegmentedField';
 import { SelectField } from '../ui/SelectField';
 import { SwitchRow } from '../ui/SwitchRow';
 import type { ChartSettings } from './chartSettings';
@@ -42,14 +41,12 @@ export function ChartSettingsForm({
   return (
     <>
       <ChartTypeField tool={tool} />
-      <FormField label="Show">
-        <SegmentedControl
-          label="Show"
-          options={LAYOUT_OPTIONS}
-          value={settings.layout}
-          onChange={layout => onChange({ layout })}
-        />
-      </FormField>
+      <SegmentedField
+        label="Show"
+        options={LAYOUT_OPTIONS}
+        value={settings.layout}
+        onChange={layout => onChange({ layout })}
+      />
       <Grid columnCount={2}>
         <SelectField
           label="Largest line"

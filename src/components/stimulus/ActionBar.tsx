@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { radii, spacing } from '../../theme';
 import type { IconSource } from '../../types/icon';
 import { Icon } from '../ui/Icon';
@@ -12,6 +13,8 @@ export interface BarAction {
   icon: IconSource;
   /** One short word where possible: five actions share 288 dp. */
   label: string;
+  /** Replaces `label` on a narrow screen. */
+  shortLabel?: string;
   onPress: () => void;
   /** Set for a toggle. */
   isActive?: boolean;
@@ -24,6 +27,7 @@ export function ActionBar({
   actions: readonly BarAction[];
 }): ReactElement {
   const tone = useToneColors();
+  const { isNarrow, hasLargeText } = useWindowLayout();
   return (
     <View
       style={[
@@ -31,30 +35,42 @@ export function ActionBar({
         { borderColor: tone.border, backgroundColor: tone.surface },
       ]}
     >
-      {actions.map(({ icon, label, onPress, isActive, isDisabled }) => (
-        <Touchable
-          key={label}
-          aria-label={label}
-          aria-selected={isActive}
-          disabled={isDisabled}
-          onPress={() => onPress()}
-          style={[styles.action, isActive && { backgroundColor: tone.accent }]}
-        >
-          <Icon
-            source={icon}
-            size={20}
-            color={isActive ? tone.onAccent : tone.accent}
-          />
-          <Typography
-            variant="micro"
-            color={isActive ? 'onAccent' : 'secondary'}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.15}
+      {actions.map(
+        ({
+          icon,
+          label,
+          shortLabel = label,
+          onPress,
+          isActive,
+          isDisabled,
+        }) => (
+          <Touchable
+            key={label}
+            aria-label={label}
+            aria-selected={isActive}
+            disabled={isDisabled}
+            onPress={() => onPress()}
+            style={[
+              styles.action,
+              isActive && { backgroundColor: tone.accent },
+            ]}
           >
-            {label}
-          </Typography>
-        </Touchable>
-      ))}
+            <Icon
+              source={icon}
+              size={20}
+              color={isActive ? tone.onAccent : tone.accent}
+            />
+            <Typography
+              variant="micro"
+              color={isActive ? 'onAccent' : 'secondary'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+            >
+              {isNarrow || hasLargeText ? shortLabel : label}
+            </Typography>
+          </Touchable>
+        ),
+      )}
     </View>
   );
 }

@@ -101,6 +101,7 @@ export function StimulusFrame(props: StimulusFrameProps): ReactElement {
           {
             icon: 'resize-outline',
             label: 'Measure distance',
+            shortLabel: 'Measure',
             onPress: measureDistance,
             isDisabled: cameraDistance === 'disabled',
           },

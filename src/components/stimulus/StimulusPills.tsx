@@ -5,6 +5,7 @@ import { useDisplayScale } from '../../hooks/useDisplayScale';
 import { useDistanceUnit } from '../../hooks/usePreference';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import type { TestDistance } from '../../hooks/useTestDistance';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { Pill } from '../ui/Pill';
 
 interface StimulusPillsProps {
@@ -28,11 +29,14 @@ export function StimulusPills({
   const navigation = useRootNavigation();
   const { isCalibrated } = useDisplayScale();
   const distanceText = formatDistance(distance.distanceMm, useDistanceUnit());
-  // With two more pills, the title would push a warning off a phone's screen.
-  const hasRoomForTitle =
-    [hasOtherPills, !isCalibrated, distance.hasMeasurementExpired].filter(
-      Boolean,
-    ).length < 2;
+  const { isNarrow, hasLargeText } = useWindowLayout();
+  const otherPillCount = [
+    hasOtherPills,
+    !isCalibrated,
+    distance.hasMeasurementExpired,
+  ].filter(Boolean).length;
+  // The title gives way before a warning is pushed off the screen.
+  const hasRoomForTitle = otherPillCount <= (isNarrow || hasLargeText ? 0 : 1);
   return (
     <>
       <Pill

@@ -2,7 +2,7 @@ import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { press, renderTool } from '../../../test/renderApp';
+import { pressControl, renderTool } from '../../../test/renderApp';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
@@ -17,7 +17,7 @@ it('takes the Android back button before the screen does', async () => {
     });
   await renderTool('prescription-converter');
   jest.replaceProperty(Platform, 'OS', 'android');
-  await press('Method and source');
+  await pressControl('Method and source');
   const dismiss = jest
     .spyOn(
       screen.UNSAFE_getByType(BottomSheetModal.type).props.ref.current,

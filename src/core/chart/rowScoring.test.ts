@@ -21,7 +21,7 @@ function scoreCounts(startLevel, correctCounts, levels = LEVELS) {
   );
 }
 
-function summarize(score, unit = 'm') {
+function summarizeRun(score, unit = 'm') {
   return summarizeAcuityScore(score, 'right', { name: 'Acuity', unit });
 }
 
@@ -88,7 +88,7 @@ describe('score', () => {
 
 describe('summary', () => {
   it('gives Snellen, decimal and letter score for a measured value', () => {
-    expect(summarize(scoreCounts(0.3, { 0.3: 5 }), 'ft')).toMatchObject({
+    expect(summarizeRun(scoreCounts(0.3, { 0.3: 5 }), 'ft')).toMatchObject({
       value: '0.30',
       readings: [{ value: '20/40' }, { value: '0.50' }, { value: '70' }],
       warnings: [],
@@ -96,25 +96,27 @@ describe('summary', () => {
   });
 
   it('is an inequality in every notation when the smallest line is read', () => {
-    expect(summarize(scoreCounts(0, readFullyDownTo(-0.1)))).toMatchObject({
+    expect(summarizeRun(scoreCounts(0, readFullyDownTo(-0.1)))).toMatchObject({
       value: '≤ −0.10',
       readings: [{ value: '≥ 6/4.8' }, { value: '≥ 1.25' }, { value: '≥ 90' }],
     });
   });
 
   it('is measured when the smallest line is failed', () => {
-    expect(summarize(scoreCounts(0, { 0: 5, '-0.1': 1 })).value).toBe('−0.02');
+    expect(summarizeRun(scoreCounts(0, { 0: 5, '-0.1': 1 })).value).toBe(
+      '−0.02',
+    );
   });
 
   it.each([
     [{}, '≥ 1.10'],
     [{ 1: 3 }, '≥ 1.04'],
   ])('is an inequality when the largest line gives %j', (counts, expected) => {
-    expect(summarize(scoreCounts(0.8, counts)).value).toBe(expected);
+    expect(summarizeRun(scoreCounts(0.8, counts)).value).toBe(expected);
   });
 
   it('has no value when neither end of the score is established', () => {
     const score = scoreCounts(0.5, { 0.5: 4, 0.4: 3 }, [0.5, 0.4]);
-    expect(summarize(score).value).toBe('No score');
+    expect(summarizeRun(score).value).toBe('No score');
   });
 });

@@ -5,7 +5,7 @@ import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import {
   enterText,
   flushPromises,
-  press,
+  pressControl,
   renderApp,
 } from '../../../test/renderApp';
 
@@ -57,7 +57,7 @@ it('shows the general tools for a subspecialty that has none', async () => {
 
 it('adds a starred tool to the favourites', async () => {
   await renderApp({ tools: TOOLS });
-  await press('Add Tool A to favourites');
+  await pressControl('Add Tool A to favourites');
   expect(listTitles('favorites')).toEqual(['Tool A']);
 });
 
@@ -66,7 +66,7 @@ it('undoes a star that could not be saved, and says so', async () => {
   jest
     .spyOn(repository, 'saveFavoriteToolIds')
     .mockRejectedValue(new Error('disk full'));
-  await press('Add Tool A to favourites');
+  await pressControl('Add Tool A to favourites');
   expect(listTitles('favorites')).toEqual([]);
   expect(screen.getByText('Could not save')).toBeOnTheScreen();
 });
@@ -75,7 +75,7 @@ it('stores the new order when a favourite is moved', async () => {
   const services = createFakeServices();
   await services.repository.saveFavoriteToolIds(['A', 'B', 'C']);
   await renderApp({ services, tools: TOOLS });
-  await press('Reorder');
+  await pressControl('Reorder');
   fireEvent(screen.getByLabelText('Move Tool C'), 'accessibilityAction', {
     nativeEvent: { actionName: 'moveUp' },
   });
@@ -89,7 +89,7 @@ it('stores the new order when a favourite is moved', async () => {
 
 it('lists an opened tool as recently used', async () => {
   await renderApp({ tools: TOOLS });
-  await press('Tool A');
+  await pressControl('Tool A');
   expect(
     within(
       screen.getByTestId('recent', { includeHiddenElements: true }),
@@ -113,19 +113,19 @@ it('says when a search matches nothing', async () => {
 
 it('opens a tool from its category', async () => {
   await renderApp({ tools: TOOLS });
-  await press('Retina');
-  await press('Tool C');
+  await pressControl('Retina');
+  await pressControl('Tool C');
   expect(screen.getByText('Content of C')).toBeOnTheScreen();
 });
 
 it('keeps the other tools working after one crashes', async () => {
   const logError = jest.spyOn(console, 'error').mockImplementation(() => {});
   await renderApp({ tools: TOOLS });
-  await press('Tool D');
+  await pressControl('Tool D');
   expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
   logError.mockRestore();
 
-  await press('Back');
-  await press('Tool A');
+  await pressControl('Back');
+  await pressControl('Tool A');
   expect(screen.getByText('Content of A')).toBeOnTheScreen();
 });

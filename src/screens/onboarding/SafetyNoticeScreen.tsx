@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BrandMark } from '../../components/ui/BrandMark';
 import { Button } from '../../components/ui/Button';
 import { Checkbox } from '../../components/ui/Checkbox';
-import { ScrollColumn } from '../../components/ui/Column';
+import { FooterColumn, ScrollColumn } from '../../components/ui/Column';
 import { Screen } from '../../components/ui/Screen';
 import { Typography } from '../../components/ui/Typography';
 import { usePreference } from '../../hooks/usePreference';
@@ -41,19 +41,19 @@ export function SafetyNoticeScreen(): ReactElement {
           </Typography>
         </View>
         <SafetyStatements />
-        <View style={styles.acknowledgement}>
-          <Checkbox
-            label="I am a qualified eye-care professional and accept these terms."
-            value={isAcknowledged}
-            onChange={setIsAcknowledged}
-          />
-          <Button
-            label="Continue"
-            isDisabled={!isAcknowledged}
-            onPress={() => setAcceptedAt(new Date().toISOString())}
-          />
-        </View>
       </ScrollColumn>
+      <FooterColumn>
+        <Checkbox
+          label="I am a qualified eye-care professional and accept these terms."
+          value={isAcknowledged}
+          onChange={setIsAcknowledged}
+        />
+        <Button
+          label="Continue"
+          isDisabled={!isAcknowledged}
+          onPress={() => setAcceptedAt(new Date().toISOString())}
+        />
+      </FooterColumn>
     </Screen>
   );
 }
@@ -61,5 +61,4 @@ export function SafetyNoticeScreen(): ReactElement {
 const styles = StyleSheet.create({
   introduction: { gap: 14, paddingTop: spacing.md },
   tagline: { color: colors.accentSoft },
-  acknowledgement: { flexGrow: 1, justifyContent: 'flex-end', gap: 12 },
 });

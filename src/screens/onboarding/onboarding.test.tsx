@@ -5,30 +5,30 @@ import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import {
   enterText,
   launchApp,
-  layOut,
+  layOutView,
   pickOption,
-  press,
+  pressControl,
   waitForTabTransition,
 } from '../../../test/renderApp';
 import { NewerSchemaError } from '../../storage/Repository';
 
 async function advanceToProfile() {
   const services = await launchApp();
-  await press(/I am a qualified/, 'checkbox');
-  await press('Continue');
+  await pressControl(/I am a qualified/, 'checkbox');
+  await pressControl('Continue');
   return services;
 }
 
 async function advanceToCalibration() {
   const services = await advanceToProfile();
   await pickOption('Profession', 'orthoptist');
-  await press('Continue');
-  layOut('calibration-area', { width: 390, height: 760 });
+  await pressControl('Continue');
+  layOutView('calibration-area', { width: 390, height: 760 });
   return services;
 }
 
 async function finishCalibration(buttonName) {
-  await press(buttonName);
+  await pressControl(buttonName);
   await waitForTabTransition();
 }
 
@@ -40,7 +40,7 @@ async function restartApp(services) {
 describe('set-up', () => {
   it('asks for a profession before it continues', async () => {
     await advanceToProfile();
-    await press('Continue');
+    await pressControl('Continue');
     expect(screen.getByText('Choose your profession')).toBeOnTheScreen();
   });
 
@@ -51,7 +51,7 @@ describe('set-up', () => {
       .mockRejectedValue(new Error('disk full'));
     await pickOption('Profession', 'orthoptist');
     await enterText('Your name (optional)', 'Sam');
-    await press('Continue');
+    await pressControl('Continue');
     expect(screen.getByText('Could not save')).toBeOnTheScreen();
     expect(screen.getByLabelText('Your name (optional)')).toHaveDisplayValue(
       'Sam',
@@ -76,7 +76,7 @@ describe('set-up', () => {
 
   it('stores a card length that one fine step changed by one pixel', async () => {
     const { repository } = await advanceToCalibration();
-    await press('Increase card size');
+    await pressControl('Increase card size');
     await finishCalibration('It matches');
     expect((await repository.getCalibration()).pxPerMm).toBeCloseTo(
       1551 / 85.6,
@@ -86,7 +86,7 @@ describe('set-up', () => {
 
   it('shows a ruler on request', async () => {
     await advanceToCalibration();
-    await press('Show ruler');
+    await pressControl('Show ruler');
     expect(screen.getByTestId('ruler')).toBeOnTheScreen();
   });
 
@@ -132,7 +132,7 @@ describe('start-up', () => {
       .spyOn(services.repository, 'open')
       .mockRejectedValueOnce(new Error('locked'));
     await launchApp(services);
-    await press('Retry');
+    await pressControl('Retry');
     await waitForTabTransition();
     expect(screen.getByText('Calibrated')).toBeOnTheScreen();
   });

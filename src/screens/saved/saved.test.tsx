@@ -3,10 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSampleResult } from '../../../dev/sampleData';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import {
-  choose,
+  chooseOption,
   enterText,
   flushPromises,
-  press,
+  pressControl,
   renderApp,
 } from '../../../test/renderApp';
 import { createIndexes } from '../../core/math';
@@ -38,7 +38,7 @@ it('filters by tool', async () => {
     { label: 'Monday', toolId: 'landolt-c' },
     { label: 'Tuesday', toolId: 'tumbling-e' },
   ]);
-  await choose('Tumbling E');
+  await chooseOption('Tumbling E');
   expect(listLabels()).toEqual(['Tuesday']);
 });
 
@@ -63,14 +63,14 @@ it('loads the list on Retry after a failed read', async () => {
     .spyOn(services.repository, 'listResults')
     .mockRejectedValueOnce(new Error('busy'));
   await renderSaved([{ label: 'Monday' }], services);
-  await press('Retry');
+  await pressControl('Retry');
   expect(listLabels()).toEqual(['Monday']);
 });
 
 it('shares the label, result, inputs and disclaimer as text', async () => {
   const { device } = await renderSaved([{ label: '"Monday" 👁 عين' }]);
-  await press('"Monday" 👁 عين');
-  await press('Share as text');
+  await pressControl('"Monday" 👁 عين');
+  await pressControl('Share as text');
   expect(device.sharedContents[0].split('\n')).toEqual(
     expect.arrayContaining([
       '"Monday" 👁 عين',
@@ -83,9 +83,9 @@ it('shares the label, result, inputs and disclaimer as text', async () => {
 
 it('keeps a result when its deletion is cancelled', async () => {
   const { repository } = await renderSaved([{ label: 'Monday' }]);
-  await press('Monday');
-  await press('Delete result');
-  await press('Cancel');
+  await pressControl('Monday');
+  await pressControl('Delete result');
+  await pressControl('Cancel');
   expect(await repository.listResults({ limit: 5 })).toHaveLength(1);
 });
 
@@ -94,8 +94,8 @@ it('deletes the images of a deleted result', async () => {
     { label: 'Monday', imageUris: ['a.jpg'] },
     { imageUris: ['b.jpg'] },
   ]);
-  await press('Monday');
-  await press('Delete result');
-  await press('Delete');
+  await pressControl('Monday');
+  await pressControl('Delete result');
+  await pressControl('Delete');
   expect([...device.imageUris]).toEqual(['b.jpg']);
 });

@@ -19,7 +19,7 @@ export function createBrightnessHold(): () => Release {
   let queue = Promise.resolve();
 
   /** Runs steps in order. A failed step leaves the brightness as it is and does not block later ones. */
-  function enqueue(step: () => Promise<void>): void {
+  function enqueueStep(step: () => Promise<void>): void {
     queue = queue.then(step).catch(() => {});
   }
 
@@ -41,7 +41,7 @@ export function createBrightnessHold(): () => Release {
   }
 
   return createHoldCounter(
-    () => enqueue(forceMaximum),
-    () => enqueue(restoreOriginal),
+    () => enqueueStep(forceMaximum),
+    () => enqueueStep(restoreOriginal),
   );
 }

@@ -2,7 +2,7 @@ import { createPose, readRawGravity } from '../../../test/motion/devicePose';
 import { loadNativeMotion } from '../../../test/motion/mockNativeSensors';
 import { calculateDeviceTilt } from '../../core/deviceTilt';
 
-async function subscribe(
+async function subscribeToSensor(
   subscriptionName,
   { platform = 'android', rotationDeg = 0, missingSensors = [] } = {},
 ) {
@@ -22,7 +22,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
   it.each([0, 90, 180, 270])(
     'reports roll and pitch in screen axes at display rotation %p°',
     async rotationDeg => {
-      const { emitRawSample, getLastSample } = await subscribe(
+      const { emitRawSample, getLastSample } = await subscribeToSensor(
         'subscribeToUpVector',
         { platform, rotationDeg },
       );
@@ -43,7 +43,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
   );
 
   it('falls back to the accelerometer without a gravity sensor', async () => {
-    const { emitRawSample, getLastSample } = await subscribe(
+    const { emitRawSample, getLastSample } = await subscribeToSensor(
       'subscribeToUpVector',
       { platform, missingSensors: ['gravity'] },
     );
@@ -57,7 +57,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
   });
 
   it('keeps the sign of the rotation rate and converts it to screen axes', async () => {
-    const { emitRawSample, getLastSample } = await subscribe(
+    const { emitRawSample, getLastSample } = await subscribeToSensor(
       'subscribeToRotationRate',
       { platform, rotationDeg: 90 },
     );
@@ -75,7 +75,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
 });
 
 it('follows a half turn of the display', async () => {
-  const { emitRawSample, getLastSample, display } = await subscribe(
+  const { emitRawSample, getLastSample, display } = await subscribeToSensor(
     'subscribeToUpVector',
     { rotationDeg: 90 },
   );
@@ -96,7 +96,7 @@ it.each([
 ])(
   '%s reports a missing sensor on every subscription',
   async (name, missingSensors) => {
-    const { observer, nativeMotion } = await subscribe(name, {
+    const { observer, nativeMotion } = await subscribeToSensor(name, {
       missingSensors,
     });
 
@@ -108,7 +108,9 @@ it.each([
 );
 
 it('stops the sensor and the rotation poll on unsubscribe', async () => {
-  const { sensors, unsubscribe } = await subscribe('subscribeToUpVector');
+  const { sensors, unsubscribe } = await subscribeToSensor(
+    'subscribeToUpVector',
+  );
   expect(sensors.gravity.isRunning).toBe(true);
 
   unsubscribe();
@@ -118,7 +120,7 @@ it('stops the sensor and the rotation poll on unsubscribe', async () => {
 });
 
 it('never starts a sensor that is unsubscribed before its availability is known', async () => {
-  const { sensors, nativeMotion, observer } = await subscribe(
+  const { sensors, nativeMotion, observer } = await subscribeToSensor(
     'subscribeToUpVector',
   );
 

@@ -4,10 +4,9 @@ import { TESTED_EYE_OPTIONS } from '../../../core/eye';
 import type { TestedEye } from '../../../types/records';
 import { Banner } from '../../ui/Banner';
 import { Dialog } from '../../ui/Dialog';
-import { FormField } from '../../ui/FormField';
 import { LeaveGuard } from '../../ui/LeaveGuard';
 import { listOptions } from '../../ui/option';
-import { SegmentedControl } from '../../ui/SegmentedControl';
+import { SegmentedField } from '../../ui/SegmentedField';
 import {
   CORRECTION_LABELS,
   type Correction,
@@ -46,22 +45,18 @@ function StartDialog<Run>({
           message="The last result is not saved. Starting replaces it."
         />
       )}
-      <FormField label="Eye">
-        <SegmentedControl
-          label="Eye"
-          options={TESTED_EYE_OPTIONS}
-          value={eye}
-          onChange={setEye}
-        />
-      </FormField>
-      <FormField label="Glasses or contact lenses">
-        <SegmentedControl
-          label="Glasses or contact lenses"
-          options={CORRECTION_OPTIONS}
-          value={correction}
-          onChange={setCorrection}
-        />
-      </FormField>
+      <SegmentedField
+        label="Eye"
+        options={TESTED_EYE_OPTIONS}
+        value={eye}
+        onChange={setEye}
+      />
+      <SegmentedField
+        label="Glasses or contact lenses"
+        options={CORRECTION_OPTIONS}
+        value={correction}
+        onChange={setCorrection}
+      />
     </Dialog>
   );
 }

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { choose, enterText, renderTool } from '../../../../test/renderApp';
+import {
+  chooseOption,
+  enterText,
+  renderTool,
+} from '../../../../test/renderApp';
 
 describe('acuity-converter', () => {
   it('shows the table before anything is typed', async () => {
@@ -10,7 +14,7 @@ describe('acuity-converter', () => {
 
   it('leads with Snellen for a logMAR entry', async () => {
     await renderTool('acuity-converter');
-    await choose('logMAR');
+    await chooseOption('logMAR');
     await enterText('logMAR acuity', '−0,1');
     expect(screen.getByTestId('result-card')).toHaveAccessibleName(
       'Visual acuity: 6/4.8 Snellen',
@@ -19,7 +23,7 @@ describe('acuity-converter', () => {
 
   it('converts a print size at the reading distance', async () => {
     await renderTool('acuity-converter');
-    await choose('N size');
+    await chooseOption('N size');
     await enterText('Print size in N', '8');
     await enterText('Reading distance', '25');
     expect(screen.getByTestId('result-card')).toHaveAccessibleName(

@@ -8,10 +8,10 @@ import {
   openSheet,
 } from '../../../../test/chartActions';
 import {
-  choose,
+  chooseOption,
   enterText,
-  layOut,
-  press,
+  layOutView,
+  pressControl,
   renderTool,
 } from '../../../../test/renderApp';
 
@@ -34,8 +34,8 @@ describe.each([
 
   it('shows every optotype on the matching card', async () => {
     await renderTool(toolId);
-    await press('Card');
-    layOut('matching-card', { width: 368, height: 560 });
+    await pressControl('Card');
+    layOutView('matching-card', { width: 368, height: 560 });
     expect(
       within(screen.getByTestId('matching-card')).getAllByRole('button'),
     ).toHaveLength(expectedTileCount);
@@ -44,7 +44,7 @@ describe.each([
   it('has mirror mode in its settings', async () => {
     await renderTool(toolId);
     await openSheet();
-    await press('Mirror', 'switch');
+    await pressControl('Mirror', 'switch');
     expect(screen.getByText('Mirrored')).toBeOnTheScreen();
   });
 });
@@ -69,14 +69,14 @@ it.each(['number-chart', 'arabic-chart', 'picture-chart'])(
 describe('near chart', () => {
   it('gives M and N notation at 40 cm', async () => {
     await renderTool('near-chart');
-    await choose('Line 0.4');
+    await chooseOption('Line 0.4');
     expect(screen.getByText('Near chart · 40 cm')).toBeOnTheScreen();
     expect(screen.getByText('1.0 M ≈ N8')).toBeOnTheScreen();
   });
 
   it('recalculates the M size for another distance', async () => {
     await renderTool('near-chart');
-    await choose('Line 0.6');
+    await chooseOption('Line 0.6');
     await openSheet();
     await enterText('Distance', '25');
     expect(screen.getByText('1.0 M ≈ N8')).toBeOnTheScreen();
@@ -84,16 +84,16 @@ describe('near chart', () => {
 
   it('draws a sentence without text, so system text size cannot change it', async () => {
     await renderTool('near-chart');
-    await press('Text');
-    await press('Answers');
+    await pressControl('Text');
+    await pressControl('Answers');
     expect(getAnswerKeyNames()[0].split(' ')).toHaveLength(10);
     expect(within(screen.getByTestId('stimulus')).queryByText(/./)).toBeNull();
   });
 
   it('scores the smallest sentence that was read', async () => {
     await renderTool('near-chart');
-    await press('Text');
-    await choose('Line 0.5');
+    await pressControl('Text');
+    await chooseOption('Line 0.5');
     await startTest();
     await markPage();
     await markPage();

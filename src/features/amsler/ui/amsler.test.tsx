@@ -6,10 +6,10 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 
 import {
-  choose,
+  chooseOption,
   flushPromises,
-  layOut,
-  press,
+  layOutView,
+  pressControl,
   renderTool,
   saveWithLabel,
 } from '../../../../test/renderApp';
@@ -35,7 +35,7 @@ async function touchGrid(x, y) {
 }
 
 async function saveOutputs(services) {
-  await press('Record');
+  await pressControl('Record');
   return (await saveWithLabel(services, 'Check')).content.outputs;
 }
 
@@ -44,8 +44,8 @@ it.each([
   ['Whole grid, fitted', 216, 54],
 ])('saves a mark made on "%s" at its grid cell', async (viewLabel, x, y) => {
   const services = await renderTool('amsler-grid', PHONE);
-  await choose('Right eye');
-  await choose(viewLabel);
+  await chooseOption('Right eye');
+  await chooseOption(viewLabel);
   await touchGrid(x, y);
 
   const { drawings } = await saveOutputs(services);
@@ -55,10 +55,10 @@ it.each([
 
 it('keeps each eye’s marks separate', async () => {
   const services = await renderTool('amsler-grid', PHONE);
-  await choose('Right eye');
+  await chooseOption('Right eye');
   await touchGrid(60, 90);
-  await choose('Left eye');
-  await choose('Missing');
+  await chooseOption('Left eye');
+  await chooseOption('Missing');
   await touchGrid(60, 90);
 
   expect((await saveOutputs(services)).readings).toEqual([
@@ -69,9 +69,9 @@ it('keeps each eye’s marks separate', async () => {
 
 it('removes the last mark on Undo', async () => {
   const services = await renderTool('amsler-grid', PHONE);
-  await choose('Right eye');
+  await chooseOption('Right eye');
   await touchGrid(60, 90);
-  await press('Undo');
+  await pressControl('Undo');
 
   expect((await saveOutputs(services)).value).toBe('Nothing marked');
 });
@@ -84,7 +84,7 @@ it('cannot record before an eye is chosen', async () => {
 
 it('labels the fitted grid with its size and its 1° distance', async () => {
   await renderTool('amsler-grid', PHONE);
-  await choose('Whole grid, fitted');
+  await chooseOption('Whole grid, fitted');
 
   expect(screen.getByText('6 cm')).toBeOnTheScreen();
   expect(
@@ -97,18 +97,18 @@ it('keeps the labelled size when hiding the controls enlarges the field', async 
     ...PHONE,
     fieldSize: { width: 750, height: 196 },
   });
-  await press('Hide');
-  layOut('stimulus', { width: 750, height: 369 });
-  await press('Show controls');
+  await pressControl('Hide');
+  layOutView('stimulus', { width: 750, height: 369 });
+  await pressControl('Show controls');
 
   expect(screen.getByText('3 cm')).toBeOnTheScreen();
 });
 
 it('asks before leaving an unsaved drawing', async () => {
   await renderTool('amsler-grid', PHONE);
-  await choose('Right eye');
+  await chooseOption('Right eye');
   await touchGrid(60, 90);
-  await press('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('The drawing will be lost.')).toBeOnTheScreen();
 });

@@ -9,9 +9,9 @@ import { Path } from 'react-native-svg';
 import { SAMPLE_GLASSES } from '../../../../dev/sampleData';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import {
-  choose,
+  chooseOption,
   enterText,
-  press,
+  pressControl,
   renderTool,
   saveWithLabel,
 } from '../../../../test/renderApp';
@@ -57,9 +57,9 @@ describe('Worth 4 Dot', () => {
     'saves two red dots with the red lens over the %s eye as "%s"',
     async (redLensEye, expectedValue, expectedLens) => {
       const services = await renderWithRedLens('worth-4-dot', redLensEye);
-      await press('Record');
+      await pressControl('Record');
       await screen.findByText('What does the patient see?');
-      await choose('2 red');
+      await chooseOption('2 red');
 
       const { content } = await saveWithLabel(services, 'Check');
 
@@ -75,7 +75,7 @@ describe('Worth 4 Dot', () => {
 
   it('labels a distance pattern that is reduced to fit with its true angle', async () => {
     await renderTool('worth-4-dot');
-    await choose('Distance');
+    await chooseOption('Distance');
 
     expect(withinReadout().getByText('1.18°')).toBeOnTheScreen();
     expect(
@@ -87,15 +87,15 @@ describe('Worth 4 Dot', () => {
     await renderTool('worth-4-dot', {
       preferences: { 'distanceMm:worth-4-dot': 6000 },
     });
-    await choose('Near');
-    await choose('Distance');
+    await chooseOption('Near');
+    await chooseOption('Distance');
 
     expect(screen.getByText('Worth 4 Dot · 6.0 m')).toBeOnTheScreen();
   });
 
   it('tells the clinician which way round to wear the glasses', async () => {
     await renderWithRedLens('worth-4-dot', 'left');
-    await press('Guide');
+    await pressControl('Guide');
 
     expect(
       await screen.findByText('Red lens over the left eye'),
@@ -111,9 +111,9 @@ describe('Schober test', () => {
     'saves two steps left with the red lens over the %s eye as "%s"',
     async (redLensEye, expectedValue, expectedPrism) => {
       const services = await renderWithRedLens('schober-test', redLensEye);
-      await press('Move cross left');
-      await press('Move cross left');
-      await press('Record');
+      await pressControl('Move cross left');
+      await pressControl('Move cross left');
+      await pressControl('Record');
 
       const { outputs } = (await saveWithLabel(services, 'Check')).content;
 
@@ -140,8 +140,8 @@ describe('Schober test', () => {
 
   it('centres the cross when the distance changes', async () => {
     await renderTool('schober-test');
-    await press('Move cross up');
-    await press('Test settings');
+    await pressControl('Move cross up');
+    await pressControl('Test settings');
     await screen.findByLabelText('Distance');
     await enterText('Distance', '1');
 
@@ -161,7 +161,7 @@ describe('random-dot stereo', () => {
 
   async function answerCorrectly(trialCount) {
     for (let trialIndex = 0; trialIndex < trialCount; trialIndex++) {
-      await press(
+      await pressControl(
         ANSWER_LABELS[
           screen.UNSAFE_getByType(Stereogram.type).props.discPosition
         ],
@@ -197,7 +197,7 @@ describe('random-dot stereo', () => {
   it('draws a new pattern for each trial', async () => {
     await renderTool('random-dot-stereo');
     const [{ d: firstPath }] = listStimulusPaths();
-    await press('Not seen');
+    await pressControl('Not seen');
 
     expect(listStimulusPaths()[0].d).not.toBe(firstPath);
   });
@@ -205,8 +205,8 @@ describe('random-dot stereo', () => {
   it('saves the threshold of a run from the demonstration', async () => {
     const services = await renderTool('random-dot-stereo');
     await answerCorrectly(1 + 3 + 3);
-    await press('Not seen');
-    await press('Not seen');
+    await pressControl('Not seen');
+    await pressControl('Not seen');
 
     expect(
       (await saveWithLabel(services, 'Check')).content.outputs,
@@ -216,7 +216,7 @@ describe('random-dot stereo', () => {
   it('asks before leaving an unsaved finding', async () => {
     await renderTool('random-dot-stereo');
     await answerCorrectly(4);
-    await press('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
@@ -225,7 +225,7 @@ describe('random-dot stereo', () => {
     await renderTool('random-dot-stereo', {
       preferences: { 'distanceMm:random-dot-stereo': 1000 },
     });
-    await press('Test at 85 cm');
+    await pressControl('Test at 85 cm');
 
     expect(listStimulusPaths()).toHaveLength(3);
   });

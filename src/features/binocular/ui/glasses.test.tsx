@@ -3,9 +3,9 @@ import { screen, within } from '@testing-library/react-native';
 import { SAMPLE_GLASSES } from '../../../../dev/sampleData';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import {
-  choose,
+  chooseOption,
   enterText,
-  press,
+  pressControl,
   renderApp,
   renderTool,
 } from '../../../../test/renderApp';
@@ -43,14 +43,14 @@ async function openProfiles(profiles) {
 
 async function startCalibration(toolId = 'worth-4-dot') {
   const services = await renderTool(toolId, { hasGlasses: false });
-  await press('Calibrate glasses');
+  await pressControl('Calibrate glasses');
   await screen.findByText('Look through the green lens');
   return services;
 }
 
 async function skipToDetails() {
   for (let stepIndex = 0; stepIndex < 3; stepIndex++) {
-    await press('Next');
+    await pressControl('Next');
   }
 }
 
@@ -60,8 +60,8 @@ describe('calibration', () => {
     async toolId => {
       await startCalibration(toolId);
       await skipToDetails();
-      await choose('Left eye');
-      await press('Save glasses');
+      await chooseOption('Left eye');
+      await pressControl('Save glasses');
 
       expect(
         within(screen.getByTestId(`tool-${toolId}`)).getByText('Red: left eye'),
@@ -71,13 +71,13 @@ describe('calibration', () => {
 
   it('stores the colour adjusted for each lens', async () => {
     const { repository } = await startCalibration();
-    await press('Decrease Brightness');
-    await press('Next');
-    await press('Increase Brightness');
-    await press('Next');
-    await press('Next');
-    await choose('Right eye');
-    await press('Save glasses');
+    await pressControl('Decrease Brightness');
+    await pressControl('Next');
+    await pressControl('Increase Brightness');
+    await pressControl('Next');
+    await pressControl('Next');
+    await chooseOption('Right eye');
+    await pressControl('Save glasses');
 
     // 99% and 81% of 255 are 0xFC and 0xCF.
     expect(await repository.listGlassesProfiles()).toMatchObject([
@@ -104,8 +104,8 @@ describe('calibration', () => {
       .mockRejectedValue(new Error('disk full'));
     await skipToDetails();
     await enterText('Name', 'Room 2');
-    await choose('Right eye');
-    await press('Save glasses');
+    await chooseOption('Right eye');
+    await pressControl('Save glasses');
 
     expect(screen.getByText('Could not save')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Room 2');
@@ -113,8 +113,8 @@ describe('calibration', () => {
 
   it('asks before discarding an adjustment', async () => {
     await startCalibration();
-    await press('Increase Hue');
-    await press('Back');
+    await pressControl('Increase Hue');
+    await pressControl('Back');
 
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
@@ -123,7 +123,7 @@ describe('calibration', () => {
 describe('profile list', () => {
   it('changes the default', async () => {
     const { repository } = await openProfiles([SAMPLE_GLASSES, SPARE_GLASSES]);
-    await press('Make default');
+    await pressControl('Make default');
 
     expect(
       (await repository.listGlassesProfiles()).filter(
@@ -134,11 +134,11 @@ describe('profile list', () => {
 
   it('changes a name and an eye without changing the colours', async () => {
     const { repository } = await openProfiles([SAMPLE_GLASSES]);
-    await press('Edit Clinic glasses');
+    await pressControl('Edit Clinic glasses');
     await screen.findByText('Name this pair');
     await enterText('Name', 'Room 2');
-    await choose('Left eye');
-    await press('Save glasses');
+    await chooseOption('Left eye');
+    await pressControl('Save glasses');
 
     expect(await repository.listGlassesProfiles()).toEqual([
       { ...SAMPLE_GLASSES, name: 'Room 2', redLensEye: 'left' },
@@ -148,8 +148,8 @@ describe('profile list', () => {
 
   it('shows the empty state after the last pair is deleted', async () => {
     await openProfiles([SAMPLE_GLASSES]);
-    await press('Delete Clinic glasses');
-    await press('Delete');
+    await pressControl('Delete Clinic glasses');
+    await pressControl('Delete');
 
     expect(screen.getByText('No glasses calibrated yet')).toBeOnTheScreen();
   });

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import {
-  choose,
-  press,
+  chooseOption,
+  pressControl,
   renderTool,
   saveWithLabel,
   setAppState,
@@ -15,19 +15,19 @@ async function openCounter({
 } = {}) {
   jest.useFakeTimers();
   await renderTool('blink-rate', { services });
-  await choose('At rest');
-  await choose('30 s');
+  await chooseOption('At rest');
+  await chooseOption('30 s');
   if (switchName) {
-    await press(switchName, 'switch');
+    await pressControl(switchName, 'switch');
   }
-  await press('Continue');
+  await pressControl('Continue');
   return services;
 }
 
 async function countBlinks(blinkCount) {
-  await press('Start the timer');
+  await pressControl('Start the timer');
   for (let index = 0; index < blinkCount; index++) {
-    await press('Count a blink');
+    await pressControl('Count a blink');
   }
 }
 
@@ -42,7 +42,7 @@ it('needs an activity before it starts', async () => {
 it('counts taps, less an undo, and saves the rate', async () => {
   const services = await openCounter();
   await countBlinks(13);
-  await press('Undo');
+  await pressControl('Undo');
   advanceTime(30_000);
 
   const { content } = await saveWithLabel(services, 'Case A');
@@ -79,7 +79,7 @@ it('gives no rate for an interrupted count', async () => {
 it('asks before a running count is lost', async () => {
   await openCounter();
   await countBlinks(1);
-  await press('Back');
+  await pressControl('Back');
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
 });
 
@@ -95,7 +95,7 @@ it('counts without the camera when it is denied', async () => {
   const services = createFakeServices();
   services.device.permission = 'denied';
   await openCounter({ switchName: 'Show the camera', services });
-  await press('Count without the camera');
+  await pressControl('Count without the camera');
   expect(
     screen.getByRole('button', { name: 'Start the timer' }),
   ).toBeOnTheScreen();

@@ -11,7 +11,7 @@ import {
   OptionCards,
   type CardOption,
 } from '../../../components/ui/OptionCards';
-import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import { SegmentedField } from '../../../components/ui/SegmentedField';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import type { ToolScreenProps } from '../../../types/tool';
 import { BLINK_RATE_METHOD } from '../core/blinkMethod';
@@ -74,14 +74,12 @@ export default function BlinkRateScreen({
             onChange={setActivity}
           />
         </FormField>
-        <FormField label="Count for">
-          <SegmentedControl
-            label="Count for"
-            options={DURATION_OPTIONS}
-            value={durationSeconds}
-            onChange={setDurationSeconds}
-          />
-        </FormField>
+        <SegmentedField
+          label="Count for"
+          options={DURATION_OPTIONS}
+          value={durationSeconds}
+          onChange={setDurationSeconds}
+        />
         <SwitchRow
           label="Child under 10 years"
           description="The adult ranges do not apply"

@@ -2,9 +2,9 @@ import { screen, within } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import {
-  choose,
+  chooseOption,
   enterText,
-  press,
+  pressControl,
   renderTool,
   saveWithLabel,
 } from '../../../../test/renderApp';
@@ -58,7 +58,7 @@ async function startAddingLens(name: string) {
   const services = await renderTool('iol-power', {
     params: { ...PARAMS, aConstant: '119.1' },
   });
-  await press('Add lens');
+  await pressControl('Add lens');
   await enterText('Name', name);
   return services;
 }
@@ -66,7 +66,7 @@ async function startAddingLens(name: string) {
 describe('named lenses', () => {
   it('adds a lens from the typed constants, and picks it', async () => {
     const { repository } = await startAddingLens(' Monofocal ');
-    await press('Save lens');
+    await pressControl('Save lens');
     expect(await repository.listLensProfiles()).toEqual([
       { ...PROFILE, id: expect.any(String) },
     ]);
@@ -76,14 +76,14 @@ describe('named lenses', () => {
 
   it('refuses a lens without a name', async () => {
     await startAddingLens('');
-    await press('Save lens');
+    await pressControl('Save lens');
     expect(screen.getByText('Enter a name for the lens')).toBeOnTheScreen();
   });
 
   it('refuses an incomplete set of Haigis constants', async () => {
     const { repository } = await startAddingLens('Monofocal');
     await enterText('Haigis a0', '-0.7', withinDialog());
-    await press('Save lens');
+    await pressControl('Save lens');
     expect(
       screen.getByText('Enter all three Haigis constants, or none.'),
     ).toBeOnTheScreen();
@@ -95,21 +95,21 @@ describe('named lenses', () => {
     jest
       .spyOn(repository, 'saveLensProfile')
       .mockRejectedValue(new Error('disk full'));
-    await press('Save lens');
+    await pressControl('Save lens');
     expect(screen.getByText('Could not save')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Monofocal');
   });
 
   it('needs no constants once a lens is picked', async () => {
     await renderWithProfile(null);
-    await choose('Monofocal');
+    await chooseOption('Monofocal');
     expectPowerOfProfile();
   });
 
   it('keeps the picked lens on Clear', async () => {
     await renderWithProfile(null);
-    await choose('Monofocal');
-    await press('Clear');
+    await chooseOption('Monofocal');
+    await pressControl('Clear');
     expect(screen.getByRole('radio', { name: 'Monofocal' })).toBeChecked();
   });
 
@@ -136,9 +136,9 @@ describe('named lenses', () => {
 
   it('edits the picked lens', async () => {
     const { repository } = await renderWithProfile();
-    await press('Edit');
+    await pressControl('Edit');
     await enterText('A-constant', '118.5');
-    await press('Save lens');
+    await pressControl('Save lens');
     expect(await repository.listLensProfiles()).toEqual([
       { ...PROFILE, aConstant: 118.5 },
     ]);
@@ -149,8 +149,8 @@ describe('named lenses', () => {
 
   it('deletes the picked lens after a confirmation', async () => {
     const { repository } = await renderWithProfile();
-    await press('Delete');
-    await press('Delete lens');
+    await pressControl('Delete');
+    await pressControl('Delete lens');
     expect(await repository.listLensProfiles()).toEqual([]);
     expect(screen.queryByTestId('result-card')).toBeNull();
   });
@@ -162,7 +162,7 @@ describe('named lenses', () => {
       .mockRejectedValueOnce(new Error('timeout'));
     await renderWithProfile(null, services);
     expect(screen.getByText('Could not load your lenses')).toBeOnTheScreen();
-    await press('Try again');
+    await pressControl('Try again');
     expect(screen.getByRole('radio', { name: 'Monofocal' })).toBeOnTheScreen();
   });
 });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  choose,
+  chooseOption,
   enterText,
-  press,
+  pressControl,
   renderTool,
   saveWithLabel,
   withinField,
@@ -40,7 +40,7 @@ describe('srk', () => {
     expect(
       screen.queryByRole('radio', { name: /eye/, checked: true }),
     ).toBeNull();
-    await choose('Left eye');
+    await chooseOption('Left eye');
     expectHeadline('Lens power · Left eye: 20.05 D');
   });
 
@@ -51,7 +51,7 @@ describe('srk', () => {
 
   it('converts K from the chosen index', async () => {
     await renderTool('srk', { params: SRK_PARAMS });
-    await choose('1.332');
+    await chooseOption('1.332');
     // 118.4 − 58.75 − 0.9 × 44 × 337.5 / 332.
     expectHeadline('Lens power: 19.39 D');
   });
@@ -63,7 +63,7 @@ describe('srk', () => {
 
   it('carries the eye and its values to the comparison', async () => {
     await renderTool('srk', { params: { ...SRK_PARAMS, eye: 'left' } });
-    await press('Lens power comparison');
+    await pressControl('Lens power comparison');
     expect(
       withinField('leftAxialLengthMm').getByLabelText('Axial length'),
     ).toHaveDisplayValue('23.5');
@@ -106,13 +106,13 @@ describe('iol-power', () => {
 
   it('does not move a measurement to the other eye', async () => {
     await renderTool('iol-power', { params: LONG_RIGHT_EYE });
-    await choose('Left eye');
+    await chooseOption('Left eye');
     expect(screen.getByLabelText('Axial length')).toHaveDisplayValue('');
   });
 
   it('saves both eyes with the inputs labelled by eye', async () => {
     const services = await renderTool('iol-power', { params: LONG_RIGHT_EYE });
-    await choose('Both eyes');
+    await chooseOption('Both eyes');
     await enterText('Axial length', '26.5', withinField('leftAxialLengthMm'));
     await enterText('Mean K', '42', withinField('leftMeanKeratometryD'));
     const { content } = await saveWithLabel(services, 'Both');
@@ -130,7 +130,7 @@ describe('iol-power', () => {
     expect(
       screen.getByText('Mean K must be between 35 and 55 D'),
     ).toBeOnTheScreen();
-    await choose('Myopic laser');
+    await chooseOption('Myopic laser');
     expect(
       screen.getByText(/By Shammas-PL, after myopic laser/),
     ).toBeOnTheScreen();
@@ -207,7 +207,7 @@ describe('sulcus-iol', () => {
   it('reduces the power unless the optic is captured', async () => {
     await renderTool('sulcus-iol', { params: { bagPowerD: '22' } });
     expectHeadline('Sulcus power: 21.00 D');
-    await press('Optic capture', 'checkbox');
+    await pressControl('Optic capture', 'checkbox');
     expectHeadline('With optic capture: 22.00 D');
   });
 });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  choose,
+  chooseOption,
   enterText,
-  press,
+  pressControl,
   renderTool,
   saveWithLabel,
 } from '../../../../test/renderApp';
@@ -39,7 +39,7 @@ describe('amblyopia', () => {
 
   it('alerts on deprivation before the form is complete', async () => {
     await renderTool('amblyopia');
-    await choose('Deprivation');
+    await chooseOption('Deprivation');
     expect(screen.getByText(/urgent treatment of its cause/)).toBeOnTheScreen();
   });
 
@@ -53,7 +53,7 @@ describe('amblyopia', () => {
 
   it('applies the referral criteria when screening', async () => {
     await renderTool('amblyopia', { params });
-    await choose('Screening');
+    await chooseOption('Screening');
     expect(
       screen.getByLabelText('Screening referral criteria: Met'),
     ).toBeOnTheScreen();
@@ -80,7 +80,7 @@ describe('paediatric glasses', () => {
   it('withdraws the undercorrection, also from the method, with esotropia', async () => {
     const services = await renderTool('pediatric-glasses', { params });
     expect(screen.getByText(/undercorrected/)).toBeOnTheScreen();
-    await choose('Esotropia');
+    await chooseOption('Esotropia');
     expect(
       JSON.stringify(await saveWithLabel(services, 'Esotropia')),
     ).not.toMatch(/undercorrect/i);
@@ -129,7 +129,7 @@ describe('method selection', () => {
 describe('glasses prescribing guide', () => {
   it('shows the thresholds of the chosen age', async () => {
     await renderTool('pediatric-glasses-guide');
-    await choose('2 years');
+    await chooseOption('2 years');
     expect(
       screen.getByLabelText('Error Hyperopia, Threshold ≥ 4.50 D'),
     ).toBeOnTheScreen();
@@ -137,7 +137,7 @@ describe('glasses prescribing guide', () => {
 
   it('opens the calculator', async () => {
     await renderTool('pediatric-glasses-guide');
-    await press(/Paediatric glasses/);
+    await pressControl(/Paediatric glasses/);
     expect(
       await screen.findByTestId('tool-pediatric-glasses'),
     ).toBeOnTheScreen();
@@ -149,7 +149,7 @@ describe('retinopathy of prematurity', () => {
     'alerts on %p before the form is complete',
     async answer => {
       await renderTool('rop-classification');
-      await choose(answer);
+      await chooseOption(answer);
       expect(screen.getByText(/is urgent/)).toBeOnTheScreen();
     },
   );
@@ -163,7 +163,7 @@ describe('retinopathy of prematurity', () => {
         eye: 'left',
       },
     });
-    await choose('Zone I');
+    await chooseOption('Zone I');
     expect(
       (await saveWithLabel(services, 'Week 34')).content.outputs,
     ).toMatchObject({

@@ -6,11 +6,11 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 
 import {
-  choose,
+  chooseOption,
   flushPromises,
-  layOut,
+  layOutView,
   PHONE_FIELD,
-  press,
+  pressControl,
   renderTool,
   saveWithLabel,
 } from '../../../../test/renderApp';
@@ -24,17 +24,19 @@ describe('color plates', () => {
 
   /** Marks the 16 plates, missing those of `missedAxisLabel`. */
   async function markSeries(missedAxisLabel) {
-    layOut('stimulus', PHONE_FIELD);
+    layOutView('stimulus', PHONE_FIELD);
     for (let plateIndex = 0; plateIndex < 16; plateIndex++) {
-      await press('Show the answer');
-      await press(screen.queryByText(missedAxisLabel) ? 'Missed' : 'Read');
+      await pressControl('Show the answer');
+      await pressControl(
+        screen.queryByText(missedAxisLabel) ? 'Missed' : 'Read',
+      );
     }
   }
 
   it('hides the answer until the plate is tapped', async () => {
     await renderTool('color-plates');
     expect(screen.queryByTestId('plate-answer')).toBeNull();
-    await press('Show the answer');
+    await pressControl('Show the answer');
     expect(screen.getByTestId('plate-answer')).toHaveTextContent(
       '25 Demonstration',
     );
@@ -42,8 +44,8 @@ describe('color plates', () => {
 
   it('hides the answer again on the next plate', async () => {
     await renderTool('color-plates');
-    await press('Show the answer');
-    await press('Next');
+    await pressControl('Show the answer');
+    await pressControl('Next');
     expect(screen.getByText('2 of 16')).toBeOnTheScreen();
     expect(screen.queryByTestId('plate-answer')).toBeNull();
   });
@@ -57,8 +59,8 @@ describe('color plates', () => {
 
   it('switches to shapes and remembers them', async () => {
     const { device } = await renderTool('color-plates');
-    await press('Numbers');
-    await press('Show the answer');
+    await pressControl('Numbers');
+    await pressControl('Show the answer');
     expect(screen.getByTestId('plate-answer')).toHaveTextContent(/Circle/);
     expect(device.preferences.get('colorPlateFigures')).toBe('"shapes"');
   });
@@ -71,9 +73,9 @@ describe('color plates', () => {
 
   it('saves a tally by axis for each eye', async () => {
     const services = await renderTool('color-plates');
-    await choose('Right eye');
+    await chooseOption('Right eye');
     await markSeries('Deutan');
-    await press('Left eye');
+    await pressControl('Left eye');
     await markSeries('Tritan');
     const { content } = await saveWithLabel(services, 'Plates');
     expect(content.outputs.tables[0].rows).toEqual([
@@ -89,9 +91,9 @@ describe('color plates', () => {
     ['Restart', 'Start again?'],
   ])('asks before %s discards responses', async (buttonName, expectedTitle) => {
     await renderTool('color-plates');
-    await choose('Left eye');
-    await press('Read');
-    await press(buttonName);
+    await chooseOption('Left eye');
+    await pressControl('Read');
+    await pressControl(buttonName);
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 });
@@ -111,8 +113,8 @@ describe('cap arrangement', () => {
   it('saves the score and its plot', async () => {
     const services = await renderTool('color-arrangement');
     await tapCaps(PROTAN_ORDER);
-    await choose('Left eye');
-    await press('Score');
+    await chooseOption('Left eye');
+    await pressControl('Score');
     const { outputs } = (await saveWithLabel(services, 'Caps')).content;
     expect(outputs).toMatchObject({
       title: 'Cap arrangement · Left eye',
@@ -127,7 +129,7 @@ describe('cap arrangement', () => {
 
   it('cannot be scored while caps are loose', async () => {
     await renderTool('color-arrangement');
-    await choose('Right eye');
+    await chooseOption('Right eye');
     await tapCaps([1, 2]);
     expect(
       screen.getByRole('button', { name: '13 caps to go' }),
@@ -138,7 +140,7 @@ describe('cap arrangement', () => {
     await renderTool('color-arrangement');
     await tapCaps([1, 2, 3, 2]);
     expect(getCapLabel(2)).toMatch(/^Loose cap/);
-    await press('Undo');
+    await pressControl('Undo');
     expect(getCapLabel(2)).toBe('Cap in position 2');
   });
 
@@ -167,10 +169,10 @@ describe('cap arrangement', () => {
 
   it('empties the tray and the eye on a confirmed restart', async () => {
     await renderTool('color-arrangement');
-    await choose('Right eye');
+    await chooseOption('Right eye');
     await tapCaps([1]);
-    await press('Restart');
-    await press('Start again');
+    await pressControl('Restart');
+    await pressControl('Start again');
     expect(screen.getByText('0 of 15')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Right eye' })).not.toBeChecked();
   });

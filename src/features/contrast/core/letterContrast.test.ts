@@ -21,7 +21,7 @@ function getRow(distanceMm, fieldSize, level = 0) {
   }).rows[0];
 }
 
-function summarize(startLevel, correctCounts) {
+function summarizeRun(startLevel, correctCounts) {
   const run = completeRun(
     { protocol: TRIPLET_PROTOCOL, levels: CONTRAST_STEPS, startLevel },
     createFixedObserver(correctCounts),
@@ -67,11 +67,13 @@ it.each([
 
 describe('score', () => {
   it('is 0.05 × correct − 0.15 from the first triplet', () => {
-    expect(summarize(0, { 0: 3, 0.15: 3, 0.3: 2, 0.45: 1 }).value).toBe('0.30');
+    expect(summarizeRun(0, { 0: 3, 0.15: 3, 0.3: 2, 0.45: 1 }).value).toBe(
+      '0.30',
+    );
   });
 
   it('credits the triplets above a later first one', () => {
-    expect(summarize(1.5, { 1.5: 3, 1.65: 2, 1.8: 1 })).toMatchObject({
+    expect(summarizeRun(1.5, { 1.5: 3, 1.65: 2, 1.8: 1 })).toMatchObject({
       title: 'Contrast sensitivity · Left eye',
       value: '1.65',
       readings: [{ value: '2.2%' }, { value: '1.65' }],
@@ -79,14 +81,14 @@ describe('score', () => {
   });
 
   it('is measured despite one error on the black triplet', () => {
-    expect(summarize(0, { 0: 2, 0.15: 3, 0.3: 1 }).value).toBe('0.15');
+    expect(summarizeRun(0, { 0: 2, 0.15: 3, 0.3: 1 }).value).toBe('0.15');
   });
 
   it('is an inequality when the faintest triplet is read', () => {
-    expect(summarize(2.25, { 2.25: 3 }).value).toBe('≥ 2.25');
+    expect(summarizeRun(2.25, { 2.25: 3 }).value).toBe('≥ 2.25');
   });
 
   it('is an inequality when the black triplet is failed', () => {
-    expect(summarize(0.3, {}).value).toBe('≤ 0.00');
+    expect(summarizeRun(0.3, {}).value).toBe('≤ 0.00');
   });
 });

@@ -4,8 +4,7 @@ import { z } from 'zod';
 import type { ChartDefinition } from '../../../components/chart/chartDefinition';
 import { ChartView } from '../../../components/chart/ChartView';
 import { useAcuityChart } from '../../../components/chart/useAcuityChart';
-import { FormField } from '../../../components/ui/FormField';
-import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import { SegmentedField } from '../../../components/ui/SegmentedField';
 import { createAcuityModel } from '../../../core/chart/acuityModel';
 import { summarizeAcuityScore } from '../../../core/chart/acuityResult';
 import { SLOAN_LETTERS } from '../../../core/optotypes/sloan';
@@ -74,17 +73,15 @@ export default function LowContrastAcuityScreen({
         pills={pills}
         settingsForm={
           <>
-            <FormField label="Contrast">
-              <SegmentedControl
-                label="Contrast"
-                options={CONTRAST_PERCENTS.map(value => ({
-                  value,
-                  label: `${value}%`,
-                }))}
-                value={percent}
-                onChange={setPercent}
-              />
-            </FormField>
+            <SegmentedField
+              label="Contrast"
+              options={CONTRAST_PERCENTS.map(value => ({
+                value,
+                label: `${value}%`,
+              }))}
+              value={percent}
+              onChange={setPercent}
+            />
             {viewProps.settingsForm}
             {mirrorSwitch}
             {settingsRow}

@@ -8,8 +8,8 @@ import {
 } from '../../../../test/chartActions';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import {
-  choose,
-  press,
+  chooseOption,
+  pressControl,
   renderTool,
   saveWithLabel,
   setAppState,
@@ -33,13 +33,13 @@ describe.each(['letter-contrast', 'low-contrast-acuity'])(
 
     it('is restored on back', async () => {
       const { device } = await renderTool(toolId);
-      await press('Back');
+      await pressControl('Back');
       expect(device.isBrightnessForced).toBe(false);
     });
 
     it('is restored under another screen', async () => {
       const { device } = await renderTool(toolId, { pxPerMm: null });
-      await press('Not calibrated');
+      await pressControl('Not calibrated');
       expect(device.isBrightnessForced).toBe(false);
     });
 
@@ -56,15 +56,15 @@ describe.each(['letter-contrast', 'low-contrast-acuity'])(
       const { device } = await renderTool(toolId);
       jest.spyOn(console, 'error').mockImplementation(() => {});
       // The start dialog reads no screen info, but the scoring view does when it mounts.
-      await press('Score');
-      await choose('Right eye');
-      await choose('Worn');
+      await pressControl('Score');
+      await chooseOption('Right eye');
+      await chooseOption('Worn');
       Object.defineProperty(device, 'screen', {
         get() {
           throw new Error('screen info is unavailable');
         },
       });
-      await press('Start');
+      await pressControl('Start');
       expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
       expect(device.isBrightnessForced).toBe(false);
     });
@@ -74,7 +74,7 @@ describe.each(['letter-contrast', 'low-contrast-acuity'])(
 describe('letter contrast', () => {
   it('scores each eye in logCS, and restores the brightness on the result', async () => {
     const { device } = await renderTool('letter-contrast', { pxPerMm: 18 });
-    await choose('Step 1.50');
+    await chooseOption('Step 1.50');
     await startTest({ eye: 'Left eye' });
     await markPage(0);
     await markPage(1);
@@ -102,17 +102,17 @@ describe('letter contrast', () => {
     await renderTool('letter-contrast');
     await openSheet('Check screen');
     expect(screen.getAllByTestId('near-white-bar')).toHaveLength(5);
-    await press('I see all five');
+    await pressControl('I see all five');
     expect(screen.queryByText('Check screen')).toBeNull();
   });
 
   it('saves a failed pale grey check with the score', async () => {
     const services = await renderTool('letter-contrast', { pxPerMm: 18 });
     await openSheet('Check screen');
-    await press('Fewer');
+    await pressControl('Fewer');
     await startTest();
     await markPage();
-    await press('None read');
+    await pressControl('None read');
     const { content } = await saveWithLabel(services, 'Visit 1');
     expect(content.inputs).toContainEqual({
       label: 'Pale grey check',
@@ -131,7 +131,7 @@ describe('low-contrast acuity', () => {
     for (const label of ['25%', '10%', '2.5%', '25%']) {
       const { payload } = screen.getByTestId('base-gray').props.fill;
       grays.push(payload % 256);
-      await press(label);
+      await pressControl(label);
     }
     // The sRGB codes below luminances of 0.75, 0.90 and 0.975.
     expect(grays).toEqual([224, 243, 252, 224]);
@@ -139,11 +139,11 @@ describe('low-contrast acuity', () => {
 
   it('names the contrast in its score', async () => {
     await renderTool('low-contrast-acuity', { pxPerMm: 18 });
-    await press('25%');
-    await choose('Line 0.1');
+    await pressControl('25%');
+    await chooseOption('Line 0.1');
     await startTest();
     await markPage();
-    await press('None read');
+    await pressControl('None read');
     expect(getResultLabel()).toBe('Acuity at 10% · Right eye: 0.10 logMAR');
   });
 });

@@ -4,11 +4,11 @@ import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import { createPinholeScene } from '../../../../test/fakes/createPinholeScene';
 import { tapStill } from '../../../../test/stillGestures';
 import {
-  choose,
+  chooseOption,
   enterText,
   flushPromises,
-  layOut,
-  press,
+  layOutView,
+  pressControl,
   renderTool,
   saveWithLabel,
   setAppState,
@@ -28,14 +28,14 @@ function createServices(device = {}, sceneOptions = { depthMm: 2000 }) {
 
 async function photographFromChart(services = createServices()) {
   await renderTool('tumbling-e', { services });
-  await press('Measure distance');
-  await press('Take photo');
+  await pressControl('Measure distance');
+  await pressControl('Take photo');
   return services;
 }
 
 async function photographInMeter(services = createServices(), options = {}) {
   await renderTool('distance-meter', { services, ...options });
-  await press('Take photo');
+  await pressControl('Take photo');
   return services;
 }
 
@@ -53,7 +53,7 @@ describe('from a chart', () => {
   it('applies the measured distance to the chart', async () => {
     const { device } = await photographFromChart();
     await enterText(SEPARATION_LABEL, '63');
-    await press('Use 2.0 m');
+    await pressControl('Use 2.0 m');
     expect(
       screen.getByRole('button', { name: 'Tumbling E · 2.0 m' }),
     ).toBeOnTheScreen();
@@ -66,12 +66,12 @@ describe('from a chart', () => {
     await photographFromChart();
     await advanceClock(20_000);
     await enterText(SEPARATION_LABEL, '63');
-    await press('Use 2.0 m');
+    await pressControl('Use 2.0 m');
     await advanceClock(39_000);
     expect(screen.queryByText('Measure again')).toBeNull();
     await advanceClock(1000);
     expect(screen.getByText(/2.0 m$/)).toBeOnTheScreen();
-    await press('Measure again');
+    await pressControl('Measure again');
     expect(
       screen.getByRole('button', { name: 'Take photo' }),
     ).toBeOnTheScreen();
@@ -90,12 +90,12 @@ describe('from a chart', () => {
     jest.useFakeTimers();
     const { device } = await photographFromChart();
     await enterText(SEPARATION_LABEL, '63');
-    await press('Use 2.0 m');
+    await pressControl('Use 2.0 m');
     await advanceClock(60_000);
     device.hasCamera = false;
-    await press('Measure again');
+    await pressControl('Measure again');
     await enterText('Distance', '4');
-    await press('Use distance');
+    await pressControl('Use distance');
     expect(screen.getByText('Tumbling E · 4.0 m')).toBeOnTheScreen();
     expect(screen.queryByText('Measure again')).toBeNull();
   });
@@ -105,7 +105,7 @@ describe('eye separation', () => {
   it('gives no distance until an interpupillary distance is entered or chosen', async () => {
     await photographInMeter();
     expectNoDistance();
-    await choose('Adult average, 63 mm');
+    await chooseOption('Adult average, 63 mm');
     expectDistance('2.0 m');
     expect(screen.getByText(/For a child/)).toBeOnTheScreen();
   });
@@ -113,8 +113,8 @@ describe('eye separation', () => {
   it('does not carry the interpupillary distance over to the next photo', async () => {
     await photographInMeter();
     await enterText(SEPARATION_LABEL, '50');
-    await press('Retake');
-    await press('Take photo');
+    await pressControl('Retake');
+    await pressControl('Take photo');
     expect(screen.getByLabelText(SEPARATION_LABEL)).toHaveDisplayValue('');
   });
 
@@ -139,8 +139,8 @@ describe('eye separation', () => {
       createServices({ faces: [parent.face, child.face] }),
     );
     expect(screen.getByText('Tap the patient')).toBeOnTheScreen();
-    layOut('still-card', { width: 358, height: 180 });
-    await choose('Face 1 from the left');
+    layOutView('still-card', { width: 358, height: 180 });
+    await chooseOption('Face 1 from the left');
     await enterText(SEPARATION_LABEL, '50');
     expectDistance('1.2 m');
   });
@@ -171,17 +171,17 @@ describe('iris width', () => {
   const scene = createPinholeScene({ depthMm: 500 });
 
   async function markIris(startMm, endMm) {
-    await choose('Iris width');
-    await press('Mark the iris');
+    await chooseOption('Iris width');
+    await pressControl('Mark the iris');
     await tapStill(scene.project(startMm, 0));
-    await press('Next');
+    await pressControl('Next');
     await tapStill(scene.project(endMm, 0));
   }
 
   it('measures from marked points when no face is found, with an editable width', async () => {
     await photographInMeter(createServices({ faces: [] }));
     await markIris(-5.85, 5.85);
-    await press('Done');
+    await pressControl('Done');
     expectDistance('50 cm');
     await enterText('Iris width', '10.5');
     expectDistance('45 cm');
@@ -202,19 +202,19 @@ describe('unknown focal length', () => {
     expect(screen.queryByText('Adult average, 63 mm')).toBeNull();
     await enterText('Measured distance', '50');
     await enterText(SEPARATION_LABEL, '63');
-    await press('Save calibration');
+    await pressControl('Save calibration');
     expect(
       Number(services.device.preferences.get('focalLengthRatio:front')),
     ).toBeCloseTo(0.75, 6);
 
     services.device.faces = [createPinholeScene({ depthMm: 1500 }).face];
-    await press('Take photo');
+    await pressControl('Take photo');
     await enterText(SEPARATION_LABEL, '63');
     expectDistance('1.5 m');
 
-    await press('Retake');
-    await press('Use the back camera');
-    await press('Take photo');
+    await pressControl('Retake');
+    await pressControl('Use the back camera');
+    await pressControl('Take photo');
     expect(
       screen.getByText('One-time step for the back camera'),
     ).toBeOnTheScreen();
@@ -224,8 +224,8 @@ describe('unknown focal length', () => {
     await photographInMeter(createServices({ focalLengthRatio: null }), {
       preferences: { 'focalLengthRatio:front': 0.7 },
     });
-    await press('Calibrate this camera again');
-    await press('Take photo');
+    await pressControl('Calibrate this camera again');
+    await pressControl('Take photo');
     expect(screen.getByLabelText('Measured distance')).toBeOnTheScreen();
   });
 });
@@ -236,7 +236,7 @@ describe('camera', () => {
       services: createServices({ hasCamera: false }),
     });
     device.hasCamera = true;
-    await press('Use the back camera');
+    await pressControl('Use the back camera');
     expect(screen.getByTestId('camera-back')).toBeOnTheScreen();
   });
 
@@ -263,7 +263,7 @@ describe('camera', () => {
     services.camera.capture = () =>
       new Promise(resolve => (finishCapture = () => resolve(capture())));
     await photographFromChart(services);
-    await press('Back');
+    await pressControl('Back');
     finishCapture();
     await flushPromises();
     expect(services.device.temporaryUris.size).toBe(0);

@@ -6,7 +6,7 @@ import { FormField } from '../../../components/ui/FormField';
 import { Illustration } from '../../../components/ui/Illustration';
 import { listOptions } from '../../../components/ui/option';
 import { OptionCards } from '../../../components/ui/OptionCards';
-import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import { SegmentedField } from '../../../components/ui/SegmentedField';
 import { Sheet } from '../../../components/ui/Sheet';
 import { TESTED_EYE_OPTIONS } from '../../../core/eye';
 import { createEllipsePath } from '../../../core/shapePath';
@@ -81,14 +81,12 @@ export function ResponseSheet({
   const [response, setResponse] = useState<DuochromeResponse | null>(null);
   return (
     <Sheet title="Record the answer" isOpen onClose={onClose}>
-      <FormField label="Eye">
-        <SegmentedControl
-          label="Eye"
-          options={TESTED_EYE_OPTIONS}
-          value={eye}
-          onChange={setEye}
-        />
-      </FormField>
+      <SegmentedField
+        label="Eye"
+        options={TESTED_EYE_OPTIONS}
+        value={eye}
+        onChange={setEye}
+      />
       <FormField label="Which letters are clearer?">
         <OptionCards
           label="Clearer letters"

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  choose,
-  press,
+  chooseOption,
+  pressControl,
   renderTool,
   saveWithLabel,
 } from '../../../../test/renderApp';
@@ -10,16 +10,16 @@ import {
 beforeEach(() => jest.useFakeTimers());
 
 async function openResponseSheet() {
-  await press('Record');
+  await pressControl('Record');
   await screen.findByText('Record the answer');
 }
 
 it('opens without a glasses profile and saves the answer for the chosen eye', async () => {
   const services = await renderTool('duochrome', { hasGlasses: false });
   await openResponseSheet();
-  await choose('Left eye');
-  await choose('Green clearer');
-  await press('Show result');
+  await chooseOption('Left eye');
+  await chooseOption('Green clearer');
+  await pressControl('Show result');
 
   const { content } = await saveWithLabel(services, 'Check');
 
@@ -32,7 +32,7 @@ it('opens without a glasses profile and saves the answer for the chosen eye', as
 it('gives no result until an eye is chosen', async () => {
   await renderTool('duochrome');
   await openResponseSheet();
-  await choose('Equal');
+  await chooseOption('Equal');
 
   expect(screen.getByRole('button', { name: 'Show result' })).toBeDisabled();
 });
@@ -43,7 +43,7 @@ it('offers a distance at which the letters fit', async () => {
   });
   expect(screen.getByRole('button', { name: 'Record' })).toBeDisabled();
 
-  await press('Test at 5.55 m');
+  await pressControl('Test at 5.55 m');
 
   expect(screen.queryByText('Too large at this distance')).toBeNull();
 });

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { FormField } from '../../../components/ui/FormField';
 import { listOptions } from '../../../components/ui/option';
-import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import { SegmentedField } from '../../../components/ui/SegmentedField';
 import type { Preference } from '../../../store/preferenceDefinitions';
 import type { TargetSize, TargetSpeed } from '../core/targetPath';
 
@@ -50,22 +49,18 @@ export function TargetSettingsForm({
 }: TargetSettingsFormProps): ReactElement {
   return (
     <>
-      <FormField label="Size">
-        <SegmentedControl
-          label="Size"
-          options={listOptions(SIZE_LABELS)}
-          value={settings.size}
-          onChange={size => onChange({ size })}
-        />
-      </FormField>
-      <FormField label="Speed">
-        <SegmentedControl
-          label="Speed"
-          options={listOptions(SPEED_LABELS)}
-          value={settings.speed}
-          onChange={speed => onChange({ speed })}
-        />
-      </FormField>
+      <SegmentedField
+        label="Size"
+        options={listOptions(SIZE_LABELS)}
+        value={settings.size}
+        onChange={size => onChange({ size })}
+      />
+      <SegmentedField
+        label="Speed"
+        options={listOptions(SPEED_LABELS)}
+        value={settings.speed}
+        onChange={speed => onChange({ speed })}
+      />
     </>
   );
 }

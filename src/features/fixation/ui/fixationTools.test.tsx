@@ -3,8 +3,8 @@ import { Profiler } from 'react';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import {
-  choose,
-  press,
+  chooseOption,
+  pressControl,
   renderTool,
   saveWithLabel,
   setAppState,
@@ -17,7 +17,7 @@ const advanceTime = durationMs =>
   act(() => jest.advanceTimersByTime(durationMs));
 
 async function openSheet(buttonName) {
-  await press(buttonName);
+  await pressControl(buttonName);
   await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
@@ -52,9 +52,9 @@ describe.each([
   {
     toolId: 'fixation-targets',
     testId: 'moving-part',
-    start: () => choose('Nine gazes'),
+    start: () => chooseOption('Nine gazes'),
   },
-  { toolId: 'okn-drum', testId: 'stripes', start: () => press('Start') },
+  { toolId: 'okn-drum', testId: 'stripes', start: () => pressControl('Start') },
 ])('$toolId animation', ({ toolId, testId, start }) => {
   it('moves without a React render', async () => {
     const handleRender = await renderProfiledTool(toolId);
@@ -70,7 +70,7 @@ describe.each([
   it('stops on Pause', async () => {
     await renderTool(toolId);
     await start();
-    await press('Pause');
+    await pressControl('Pause');
     expect(isMoving(testId)).toBe(false);
   });
 
@@ -93,22 +93,22 @@ describe('fixation targets', () => {
   it('keeps the target in one position until a path is chosen', async () => {
     await renderTool('fixation-targets');
     expect(isMoving('target')).toBe(false);
-    await choose('Side to side');
+    await chooseOption('Side to side');
     expect(isMoving('target')).toBe(true);
   });
 
   it('shows the next character on a tap', async () => {
     await renderTool('fixation-targets');
-    await press('Chick');
+    await pressControl('Chick');
     expect(screen.getByRole('button', { name: 'Octopus' })).toBeOnTheScreen();
   });
 
   it('remembers the character and size', async () => {
     const { device } = await renderTool('fixation-targets');
     await openSheet('Characters');
-    await choose('Robot');
+    await chooseOption('Robot');
     await openSheet('Test settings');
-    await choose('Small');
+    await chooseOption('Small');
     expect(JSON.parse(device.preferences.get('fixationTarget'))).toMatchObject({
       characterId: 'robot',
       size: 'small',
@@ -147,13 +147,13 @@ describe('optokinetic drum', () => {
         .mockImplementation(callback =>
           setTimeout(() => callback(performance.now()), frameIntervalMs),
         );
-      await press('Start');
+      await pressControl('Start');
       const readOffsetDp = () => readTransforms('stripes')[0][0].translateX;
       advanceTime(400);
       const startOffsetDp = readOffsetDp();
       advanceTime(80);
       const travelDp = (readOffsetDp() - startOffsetDp + 167.57) % 167.57;
-      await press('Pause');
+      await pressControl('Pause');
       advanceTime(80);
       requestFrame.mockRestore();
       expect(travelDp).toBeCloseTo(67, 0);
@@ -162,7 +162,7 @@ describe('optokinetic drum', () => {
 
   it('stays paused on return from the background', async () => {
     await renderDrum();
-    await press('Start');
+    await pressControl('Start');
     await setAppState('background');
     await setAppState('active');
     expect(isMoving('stripes')).toBe(false);
@@ -182,12 +182,12 @@ describe('optokinetic drum', () => {
   it('saves the response with its eye and conditions', async () => {
     const services = await renderDrum();
     await openSheet('Record');
-    await choose(
+    await chooseOption(
       'Reduced',
       within(screen.getByLabelText('Stripes to patient’s left')),
     );
     expect(screen.getByRole('button', { name: 'Save result' })).toBeDisabled();
-    await choose('Right eye');
+    await chooseOption('Right eye');
     const { inputs, outputs } = (await saveWithLabel(services, 'OKN')).content;
     expect(outputs.title).toBe('Optokinetic response · Right eye');
     expect(outputs.readings[0]).toEqual({
@@ -218,14 +218,14 @@ describe('fluorescein light', () => {
 
   it('exits on a tap and restores the brightness', async () => {
     const { device } = await renderTool('fluorescein-light');
-    await press('Exit the blue light');
+    await pressControl('Exit the blue light');
     expect(screen.queryByTestId('stimulus')).toBeNull();
     expect(device.isBrightnessForced).toBe(false);
   });
 
   it('switches to pure blue and remembers it', async () => {
     const { device } = await renderTool('fluorescein-light');
-    await press('Pure blue');
+    await pressControl('Pure blue');
     expect(screen.getByTestId('stimulus')).toHaveStyle({
       backgroundColor: '#0000FF',
     });
@@ -242,7 +242,7 @@ describe('fluorescein light', () => {
 
   it('restores the brightness while the white method sheet is open', async () => {
     const { device } = await renderTool('fluorescein-light');
-    await press('Method');
+    await pressControl('Method');
     expect(device.isBrightnessForced).toBe(false);
   });
 });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  choose,
+  chooseOption,
   enterText,
-  press,
+  pressControl,
   renderTool,
   saveWithLabel,
 } from '../../../../test/renderApp';
@@ -14,7 +14,7 @@ describe('the Schiøtz converter', () => {
     await enterText('Scale reading', '5');
     expect(screen.queryByTestId('result-card')).toBeNull();
 
-    await choose('5.5 g');
+    await chooseOption('5.5 g');
     expect(screen.getByLabelText('Pressure: 17.3 mmHg')).toBeOnTheScreen();
     expect(
       screen.getByText(/Check against the cited source/),
@@ -75,7 +75,7 @@ describe('pressure correction', () => {
 
   it('gives no number for an altered cornea', async () => {
     await renderTool('iop-correction', { params });
-    await press('Altered cornea', 'checkbox');
+    await pressControl('Altered cornea', 'checkbox');
     expect(
       screen.getByText(/not valid after refractive surgery/),
     ).toBeOnTheScreen();
@@ -107,9 +107,9 @@ describe('angle grading', () => {
     ],
   ])('gives each %s picture its grade', async (examination, expectedGrades) => {
     await renderTool('angle-grading', { params: { eye: 'right' } });
-    await choose(examination);
+    await chooseOption(examination);
     for (const [label, grade] of expectedGrades) {
-      await choose(label);
+      await chooseOption(label);
       expect(
         screen.getByLabelText(`${examination} · Right eye: Grade ${grade}`),
       ).toBeOnTheScreen();
@@ -121,7 +121,7 @@ describe('angle grading', () => {
       params: { eye: 'right', depthToThicknessRatio: '0.25' },
     });
     expect(screen.getByText(/calls for gonioscopy/)).toBeOnTheScreen();
-    await choose('Shaffer');
+    await chooseOption('Shaffer');
     expect(screen.queryByTestId('result-card')).toBeNull();
   });
 });

@@ -6,9 +6,9 @@ import {
   reportUnavailable,
 } from '../../../../test/motion/driveMotion';
 import {
-  choose,
+  chooseOption,
   enterText,
-  press,
+  pressControl,
   renderTool,
   saveWithLabel,
   setAppState,
@@ -27,9 +27,9 @@ async function openTool() {
 
 it('measures and saves a combined posture in the patient’s sides', async () => {
   const { services, device, moveTo } = await openTool();
-  await press('Set zero');
+  await pressControl('Set zero');
   moveTo({ rollDeg: 12, pitchDeg: -8, headingDeg: 20 }, 40);
-  await press('Record');
+  await pressControl('Record');
 
   const { content } = await saveWithLabel(services, 'Case A');
   expect(content.outputs).toMatchObject({
@@ -45,21 +45,21 @@ it('measures and saves a combined posture in the patient’s sides', async () =>
 it('counts the turn from the zero, not from the opening of the tool', async () => {
   const { moveTo } = await openTool();
   moveTo({ headingDeg: 30 }, 20);
-  await press('Set zero');
+  await pressControl('Set zero');
   moveTo({ headingDeg: 20 }, 20);
   expect(screen.getByLabelText('Turn: 10° right')).toBeOnTheScreen();
 });
 
 it('reports a skipped turn as not measured', async () => {
   await openTool();
-  await press('Skip turn');
-  await press('Record');
+  await pressControl('Skip turn');
+  await pressControl('Record');
   expect(screen.getByText(/Face turn not measured/)).toBeOnTheScreen();
 });
 
 it('loses the zero in the background', async () => {
   const { holdStill } = await openTool();
-  await press('Set zero');
+  await pressControl('Set zero');
   holdStill();
   await setAppState('background');
   await setAppState('active');
@@ -80,9 +80,9 @@ it('measures tilt and chin angle without a gyroscope', async () => {
 
 it('asks before an unsaved measurement is lost', async () => {
   await openTool();
-  await press('Skip turn');
-  await press('Record');
-  await press('Back');
+  await pressControl('Skip turn');
+  await pressControl('Record');
+  await pressControl('Back');
   expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
 });
 
@@ -90,12 +90,12 @@ it('takes the angles by hand when the camera is denied', async () => {
   const services = createFakeServices();
   services.device.permission = 'denied';
   await renderTool('head-posture', { services });
-  await press('Enter by hand');
-  await choose('Left shoulder');
+  await pressControl('Enter by hand');
+  await chooseOption('Left shoulder');
   await enterText('Tilt angle', '10');
-  await choose('To the right');
+  await chooseOption('To the right');
   await enterText('Turn angle', '25');
-  await choose('Level', withinField('chinDirection'));
+  await chooseOption('Level', withinField('chinDirection'));
 
   expect(
     screen.getByLabelText('Head posture: 25° face turn to the right'),

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { choose, enterText, renderTool } from '../../../../test/renderApp';
+import {
+  chooseOption,
+  enterText,
+  renderTool,
+} from '../../../../test/renderApp';
 
 describe('keratometry-converter', () => {
   it('converts K at the remembered index', async () => {
@@ -17,7 +21,7 @@ describe('keratometry-converter', () => {
     await renderTool('keratometry-converter', {
       params: { keratometryD: '40' },
     });
-    await choose('Radius to K');
+    await chooseOption('Radius to K');
     await enterText('Radius', '7.5');
     expect(screen.getByTestId('result-card')).toHaveAccessibleName(
       'K: 45.00 D',

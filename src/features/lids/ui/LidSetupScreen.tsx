@@ -7,7 +7,7 @@ import {
 } from '../../../components/tool/TestIntroScreen';
 import { FormField } from '../../../components/ui/FormField';
 import { OptionCards } from '../../../components/ui/OptionCards';
-import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import { SegmentedField } from '../../../components/ui/SegmentedField';
 import {
   ADULT_CORNEAL_DIAMETER_MM,
   ADULT_INTERPUPILLARY_DISTANCE_MM,
@@ -97,14 +97,12 @@ export function LidSetupScreen({
         onPress: () => setup && onStart(setup),
       }}
     >
-      <FormField label="Measure">
-        <SegmentedControl
-          label="Measure"
-          options={TESTED_EYE_OPTIONS}
-          value={testedEye}
-          onChange={setTestedEye}
-        />
-      </FormField>
+      <SegmentedField
+        label="Measure"
+        options={TESTED_EYE_OPTIONS}
+        value={testedEye}
+        onChange={setTestedEye}
+      />
       <FormField
         label="Take the scale from"
         hint={

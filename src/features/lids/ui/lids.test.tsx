@@ -13,10 +13,10 @@ import {
   tapStill,
 } from '../../../../test/stillGestures';
 import {
-  choose,
+  chooseOption,
   enterText,
   flushPromises,
-  press,
+  pressControl,
   renderTool,
   saveWithLabel,
 } from '../../../../test/renderApp';
@@ -41,10 +41,10 @@ async function openCamera(eyeLabel, device = {}) {
   const services = createFakeServices();
   Object.assign(services.device, { faces: [scene.face] }, device);
   await renderTool('lid-measurement', { services });
-  await choose(eyeLabel);
-  await choose('Right cornea');
+  await chooseOption(eyeLabel);
+  await chooseOption('Right cornea');
   await enterText('Corneal diameter', '11.7');
-  await press('Open the camera');
+  await pressControl('Open the camera');
   return services;
 }
 
@@ -53,7 +53,7 @@ async function markPoints(photoPoints) {
     if (point) {
       await tapStill(point);
     }
-    await press(point ? /^(Next|Done)$/ : 'No sclera shows');
+    await pressControl(point ? /^(Next|Done)$/ : 'No sclera shows');
   }
 }
 
@@ -61,7 +61,7 @@ async function measureEyes(eyes) {
   const services = await openCamera(
     eyes.length === 2 ? 'Both eyes' : 'Right eye',
   );
-  await press('Take photo');
+  await pressControl('Take photo');
   const ids = [
     'right.reflex',
     'left.reflex',
@@ -95,8 +95,8 @@ it('saves both eyes of a tilted head, with a caliper from a second photo and the
   const services = await measureEyes(['right', 'left']);
   const secondScene = createPinholeScene({ depthMm: 300 });
   services.device.faces = [secondScene.face];
-  await press('Measure on a new photo');
-  await press('Take photo');
+  await pressControl('Measure on a new photo');
+  await pressControl('Take photo');
   await markPoints(
     [
       [-17.5, 0],
@@ -122,14 +122,14 @@ it('saves both eyes of a tilted head, with a caliper from a second photo and the
   ]);
   expect(imageUris).toHaveLength(1);
 
-  await press('New patient');
+  await pressControl('New patient');
   expect(screen.queryAllByRole('radio', { checked: true })).toEqual([]);
   expect(services.device.temporaryUris.size).toBe(0);
 });
 
 it('does not accept a point on the wrong eye', async () => {
   await openCamera('Both eyes');
-  await press('Take photo');
+  await pressControl('Take photo');
   await tapStill(points['left.reflex']);
   expect(screen.getByText(/That is the patient’s left eye/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
@@ -137,14 +137,14 @@ it('does not accept a point on the wrong eye', async () => {
 
 it('moves a point by dragging it, and pans when the drag starts elsewhere', async () => {
   await measureEyes(['right']);
-  await press('Adjust a point');
-  await press(
+  await pressControl('Adjust a point');
+  await pressControl(
     'Upper lid margin',
     'button',
     within(screen.getByTestId('points-right')),
   );
   layOutStill();
-  await press('Zoom in');
+  await pressControl('Zoom in');
   const start = locateOnStill(points['right.upperLid']);
   await dragStill({ x: start.x + 100, y: start.y }, 30, 0);
   expect(locateOnStill(points['right.upperLid']).x).toBeCloseTo(start.x + 30);
@@ -156,23 +156,23 @@ it('moves a point by dragging it, and pans when the drag starts elsewhere', asyn
     end.y - start.y,
   );
   expect(screen.getByTestId('loupe')).toBeOnTheScreen();
-  await press('Done');
+  await pressControl('Done');
   expect(screen.getByLabelText('MRD1 · Right eye: 3.0 mm')).toBeOnTheScreen();
 });
 
 it('keeps the points when the scale is changed', async () => {
   await measureEyes(['right']);
-  await press('Change the eyes or scale');
-  await choose('Distance estimate');
+  await pressControl('Change the eyes or scale');
+  await chooseOption('Distance estimate');
   await enterText('Interpupillary distance', '56');
-  await press('Continue');
+  await pressControl('Continue');
   expect(screen.getByLabelText('MRD1 · Right eye: 4.0 mm')).toBeOnTheScreen();
 });
 
 it('asks before leaving unsaved measurements, and then deletes the photo', async () => {
   const { device } = await measureEyes(['right']);
-  await press('Back');
-  await press('Leave');
+  await pressControl('Back');
+  await pressControl('Leave');
   expect(device.temporaryUris.size).toBe(0);
 });
 
@@ -181,7 +181,7 @@ it('takes ruler measurements when the camera is denied', async () => {
   expect(
     screen.getByRole('button', { name: 'Open settings' }),
   ).toBeOnTheScreen();
-  await press('Enter ruler measurements');
+  await pressControl('Enter ruler measurements');
   await enterText('Left MRD1', '1,5');
   const { content } = await saveWithLabel(services, 'Ruler');
   expect(content.outputs).toMatchObject({

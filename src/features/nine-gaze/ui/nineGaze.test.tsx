@@ -3,15 +3,15 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../test/fakes/createFakeServices';
 import {
   enterText,
-  layOut,
-  press,
+  layOutView,
+  pressControl,
   renderTool,
   saveWithLabel,
 } from '../../../../test/renderApp';
 
 async function takePhotos(count) {
   for (let index = 0; index < count; index++) {
-    await press('Take photo');
+    await pressControl('Take photo');
   }
 }
 
@@ -40,13 +40,13 @@ it('puts the photo taken for "Look to your right" in the left column', async () 
 it('saves and shares the composite, and leaves no temporary file', async () => {
   const services = await renderWithPhotos(9);
   expect(services.device.temporaryUris.size).toBe(10);
-  await press('Share image');
+  await pressControl('Share image');
   expect(services.device.temporaryUris).toContain(
     services.device.sharedContents[0],
   );
   const { content, imageUris } = await saveWithLabel(services, 'Pre-op');
   expect(content.outputs.value).toBe('9 of 9');
-  await press('Back');
+  await pressControl('Back');
   expect([...services.device.imageUris]).toEqual(imageUris);
   expect(services.device.temporaryUris.size).toBe(0);
 });
@@ -54,7 +54,7 @@ it('saves and shares the composite, and leaves no temporary file', async () => {
 it('replaces only the retaken cell and deletes its old photo', async () => {
   const services = await renderWithPhotos(9);
   const oldUris = listCompositeUris(services);
-  await press('Retake primary');
+  await pressControl('Retake primary');
   await takePhotos(1);
   const newUris = listCompositeUris(services);
   expect(
@@ -65,7 +65,7 @@ it('replaces only the retaken cell and deletes its old photo', async () => {
 
 it('adds the two head tilts', async () => {
   const services = await renderWithPhotos(9);
-  await press('Take right tilt');
+  await pressControl('Take right tilt');
   await takePhotos(2);
   expect(listCompositeUris(services)).toHaveLength(11);
 });
@@ -73,14 +73,14 @@ it('adds the two head tilts', async () => {
 it('fires the flash once it is turned on', async () => {
   const services = await renderWithPhotos(0);
   const capture = jest.spyOn(services.camera, 'capture');
-  await press('Turn the flash on');
+  await pressControl('Turn the flash on');
   await takePhotos(1);
   expect(capture).toHaveBeenCalledWith({ isFlashOn: true });
 });
 
 it('names the missing positions of an incomplete set', async () => {
   await renderWithPhotos(7);
-  await press('Review');
+  await pressControl('Review');
   expect(
     screen.getByText('Not taken: down, down and right.'),
   ).toBeOnTheScreen();
@@ -88,11 +88,11 @@ it('names the missing positions of an incomplete set', async () => {
 
 it('asks before leaving midway', async () => {
   const { device } = await renderWithPhotos(2);
-  await press('Back');
-  await press('Stay');
+  await pressControl('Back');
+  await pressControl('Stay');
   expect(device.temporaryUris.size).toBe(2);
-  await press('Back');
-  await press('Leave');
+  await pressControl('Back');
+  await pressControl('Leave');
   expect(device.temporaryUris.size).toBe(0);
 });
 
@@ -106,9 +106,9 @@ describe('faults', () => {
     async (serviceName, methodName) => {
       const services = await renderWithPhotos(2);
       const oldUris = [...services.device.temporaryUris];
-      layOut('camera-view', { width: 390, height: 380 });
+      layOutView('camera-view', { width: 390, height: 380 });
       failOnce(services[serviceName], methodName);
-      await press('Retake primary');
+      await pressControl('Retake primary');
       await takePhotos(1);
       expect(screen.getByText('Could not take the photo')).toBeOnTheScreen();
       expect([...services.device.temporaryUris]).toEqual(oldUris);
@@ -129,25 +129,25 @@ describe('faults', () => {
     failOnce(services.imageProcessor, 'drawComposite');
     await renderWithPhotos(9, services);
     expect(screen.getByRole('button', { name: 'Save result' })).toBeDisabled();
-    await press('Try again');
+    await pressControl('Try again');
     expect(listCompositeUris(services)).toHaveLength(9);
   });
 
   it('saves on the second attempt after a full disk', async () => {
     const services = await renderWithPhotos(9);
     failOnce(services.files, 'storeImage');
-    await press('Save result');
+    await pressControl('Save result');
     await enterText('Label', 'Pre-op');
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByText('Could not save')).toBeOnTheScreen();
-    await press(/^(Save|Try again)$/);
+    await pressControl(/^(Save|Try again)$/);
     expect(services.device.imageUris.size).toBe(1);
   });
 
   it('keeps the composite when sharing fails', async () => {
     const services = await renderWithPhotos(9);
     failOnce(services.sharing, 'shareImage');
-    await press('Share image');
+    await pressControl('Share image');
     expect(screen.getByText('Could not share')).toBeOnTheScreen();
     expect(services.device.temporaryUris.size).toBe(10);
   });

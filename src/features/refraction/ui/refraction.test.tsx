@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  choose,
+  chooseOption,
   enterText,
-  press,
+  pressControl,
   renderTool,
 } from '../../../../test/renderApp';
 
@@ -33,7 +33,7 @@ describe('retinoscopy', () => {
 
   it('turns a streak orientation by 90°', async () => {
     await renderTool('retinoscopy', { params: SPHERES });
-    await choose('Streak orientation');
+    await chooseOption('Streak orientation');
     await enterText('Its streak', '90');
     expectHeadline('Net retinoscopy: +1.50 / −0.75 × 90°');
   });
@@ -48,7 +48,7 @@ describe('retinoscopy', () => {
         cycloplegicDeductionD: '0.5',
       },
     });
-    await press('Working-distance lens in place', 'checkbox');
+    await pressControl('Working-distance lens in place', 'checkbox');
     expectHeadline('Net retinoscopy: +3.50 / +1.00 × 95°');
   });
 });
@@ -61,7 +61,7 @@ describe('near-add', () => {
 
   it('uses a measured amplitude of zero', async () => {
     await renderTool('near-add', { params: { ageYears: '30' } });
-    await choose('Measured');
+    await chooseOption('Measured');
     await enterText('Amplitude', '0');
     expectHeadline('Tentative add: +2.50 D');
   });

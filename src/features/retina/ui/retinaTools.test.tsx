@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  choose,
+  chooseOption,
   renderTool,
   saveWithLabel,
   withinField,
@@ -22,7 +22,7 @@ describe('the diabetic retinopathy scale', () => {
           irmaQuadrantCount: '2',
         },
       });
-      await choose(finding);
+      await chooseOption(finding);
       expect(
         screen.getByLabelText(`Findings fit · Right eye: ${expectedName}`),
       ).toBeOnTheScreen();
@@ -33,12 +33,12 @@ describe('the diabetic retinopathy scale', () => {
     const services = await renderTool('diabetic-retinopathy', {
       params: { eye: 'left' },
     });
-    await choose('More than microaneurysms');
-    await choose('3', withinField('severeHemorrhageQuadrantCount'));
-    await choose('2', withinField('venousBeadingQuadrantCount'));
+    await chooseOption('More than microaneurysms');
+    await chooseOption('3', withinField('severeHemorrhageQuadrantCount'));
+    await chooseOption('2', withinField('venousBeadingQuadrantCount'));
     expect(screen.queryByTestId('result-card')).toBeNull();
 
-    await choose('0', withinField('irmaQuadrantCount'));
+    await chooseOption('0', withinField('irmaQuadrantCount'));
     const { content } = await saveWithLabel(services, 'Case A');
     expect(content.outputs).toMatchObject({
       value: 'Severe non-proliferative',
@@ -50,7 +50,7 @@ describe('the diabetic retinopathy scale', () => {
     await renderTool('diabetic-retinopathy', {
       params: { eye: 'right', finding: 'microaneurysms' },
     });
-    await choose('Left eye');
+    await chooseOption('Left eye');
     expect(screen.getAllByLabelText('Fundus of a left eye')).toHaveLength(4);
     expect(
       screen.getByLabelText('Findings fit · Left eye: Mild non-proliferative'),
@@ -61,15 +61,15 @@ describe('the diabetic retinopathy scale', () => {
 describe('macular degeneration stages', () => {
   it('needs every answer, then follows the most severe', async () => {
     await renderTool('amd-classification', { params: { eye: 'right' } });
-    await choose('Medium');
-    await choose('Present');
+    await chooseOption('Medium');
+    await chooseOption('Present');
     expect(screen.queryByTestId('result-card')).toBeNull();
 
-    await choose('Neither');
+    await chooseOption('Neither');
     expect(
       screen.getByLabelText('Findings fit · Right eye: Intermediate AMD'),
     ).toBeOnTheScreen();
-    await choose('Geographic atrophy');
+    await chooseOption('Geographic atrophy');
     expect(
       screen.getByLabelText('Findings fit · Right eye: Late AMD'),
     ).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  choose,
+  chooseOption,
   enterText,
   renderTool,
   saveWithLabel,
@@ -46,7 +46,7 @@ describe('surgery dosing', () => {
 
   it('withdraws the dose for a restrictive, paralytic or repeat case', async () => {
     await renderTool('strabismus-dosing', { params: ESOTROPIA });
-    await choose('Yes');
+    await chooseOption('Yes');
     expect(screen.getByTestId('pending-result')).toHaveTextContent(
       /No dose is given/,
     );
@@ -129,8 +129,8 @@ describe('method selection', () => {
 describe('three-step test', () => {
   it('narrows the candidates before the last step', async () => {
     await renderTool('three-step-test');
-    await choose('Right eye');
-    await choose('Left gaze');
+    await chooseOption('Right eye');
+    await chooseOption('Left gaze');
     expect(
       screen.getByText(/2 of 8 remain: Right SO, Left SR/),
     ).toBeOnTheScreen();
@@ -140,7 +140,7 @@ describe('three-step test', () => {
     await renderTool('three-step-test', {
       params: { hypertropicEye: 'left', maxDeviationGaze: 'right' },
     });
-    await choose('Left tilt');
+    await chooseOption('Left tilt');
     expect(
       screen.getByLabelText('Pattern fits: Left superior oblique'),
     ).toBeOnTheScreen();
@@ -150,7 +150,7 @@ describe('three-step test', () => {
     await renderTool('three-step-test', {
       params: { hypertropicEye: 'left', maxDeviationGaze: 'right' },
     });
-    await choose('No difference', withinField('maxDeviationTilt'));
+    await chooseOption('No difference', withinField('maxDeviationTilt'));
     expect(
       screen.getByLabelText('No single muscle: 2 candidates remain'),
     ).toBeOnTheScreen();
@@ -214,7 +214,7 @@ describe('prism converter', () => {
     await renderTool('prism-converter', {
       params: { mode: 'hirschberg', eye: 'left', displacementMm: '2' },
     });
-    await choose('Temporal');
+    await chooseOption('Temporal');
     expect(screen.getByText('28 to 48 Δ')).toBeOnTheScreen();
   });
 });

@@ -6,10 +6,10 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 
 import {
-  choose,
-  layOut,
+  chooseOption,
+  layOutView,
   PHONE_FIELD,
-  press,
+  pressControl,
   renderTool,
 } from '../../../../test/renderApp';
 import { createSearchIndex, searchTools } from '../../../core/toolSearch';
@@ -18,14 +18,14 @@ import { LabelLayer } from './LabelLayer';
 
 async function openTopic(topicId) {
   await renderTool('patient-education', { params: { topicId } });
-  layOut('teaching-viewer', PHONE_FIELD);
+  layOutView('teaching-viewer', PHONE_FIELD);
 }
 
 async function openGallery(options = {}) {
   await renderTool('patient-education', options);
   jest.useFakeTimers();
-  layOut('teaching-gallery', PHONE_FIELD);
-  layOut('topic-list', PHONE_FIELD);
+  layOutView('teaching-gallery', PHONE_FIELD);
+  layOutView('topic-list', PHONE_FIELD);
   fireEvent(screen.getByTestId('topic-list'), 'contentSizeChange', 390, 4000);
   // The list renders its rows in timed batches.
   act(() => jest.advanceTimersByTime(100));
@@ -66,7 +66,7 @@ describe('gallery', () => {
   it('filters by subspecialty', async () => {
     await openGallery();
 
-    await choose('Glaucoma');
+    await chooseOption('Glaucoma');
 
     expect(screen.getByRole('heading', { name: 'Glaucoma' })).toBeTruthy();
     expect(screen.queryByRole('heading', { name: 'General' })).toBeNull();
@@ -75,8 +75,8 @@ describe('gallery', () => {
   it('opens the topic of a card', async () => {
     await openGallery();
 
-    await press('Short sight');
-    layOut('teaching-viewer', PHONE_FIELD);
+    await pressControl('Short sight');
+    layOutView('teaching-viewer', PHONE_FIELD);
 
     expect(
       screen.getByRole('img', { name: /^Short sight, Healthy/ }),
@@ -94,7 +94,7 @@ describe('viewer', () => {
   it('switches from healthy to affected', async () => {
     await openTopic('myopia');
 
-    await choose('Short sight');
+    await chooseOption('Short sight');
 
     expect(
       screen.getByRole('img', { name: /Focus in front of the retina/ }),
@@ -105,7 +105,7 @@ describe('viewer', () => {
     await openTopic('field-loss');
     expect(screen.queryByRole('slider')).toBeNull();
 
-    await choose('What you see');
+    await chooseOption('What you see');
 
     expect(screen.getByRole('slider', { name: 'Severity' })).toBeTruthy();
   });
@@ -114,8 +114,8 @@ describe('viewer', () => {
     await openTopic('myopia');
     expect(screen.UNSAFE_queryByType(LabelLayer)).not.toBeNull();
 
-    await press('Labels');
-    await press('Next topic');
+    await pressControl('Labels');
+    await pressControl('Next topic');
 
     expect(screen.UNSAFE_queryByType(LabelLayer)).toBeNull();
   });
@@ -149,23 +149,23 @@ describe('viewer', () => {
 
   it('clears a drawing', async () => {
     await openTopic('myopia');
-    await press('Draw');
+    await pressControl('Draw');
     drawStroke();
     expect(screen.getByTestId('marker-strokes')).toBeTruthy();
 
-    await press('Clear');
+    await pressControl('Clear');
 
     expect(screen.queryByTestId('marker-strokes')).toBeNull();
   });
 
   it('keeps a drawing with the view that it was made on', async () => {
     await openTopic('myopia');
-    await press('Draw');
+    await pressControl('Draw');
     drawStroke();
 
-    await choose('Glasses');
+    await chooseOption('Glasses');
     expect(screen.queryByTestId('marker-strokes')).toBeNull();
-    await choose('Healthy');
+    await chooseOption('Healthy');
 
     expect(screen.getByTestId('marker-strokes')).toBeTruthy();
   });
@@ -174,7 +174,7 @@ describe('viewer', () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await openGallery();
-    await press('Short sight');
+    await pressControl('Short sight');
     const [, handleBack] = addListener.mock.calls.at(-1);
 
     act(() => {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  choose,
-  press,
+  chooseOption,
+  pressControl,
   renderTool,
   saveWithLabel,
   withinField,
@@ -25,7 +25,7 @@ const VISA = {
 };
 
 async function openLink(name, toolId) {
-  await press(name);
+  await pressControl(name);
   await screen.findByTestId(`tool-${toolId}`);
 }
 
@@ -42,7 +42,7 @@ describe('thyroid tools', () => {
     '%s alerts on optic neuropathy with no other answer',
     async toolId => {
       await renderTool(toolId);
-      await choose('Optic neuropathy');
+      await chooseOption('Optic neuropathy');
       expect(screen.getByText(/needs immediate referral/)).toBeOnTheScreen();
     },
   );
@@ -60,7 +60,7 @@ describe('thyroid tools', () => {
 describe('clinical activity score', () => {
   it('labels three signs as active by convention', async () => {
     await renderTool('thyroid-activity', { params: ACTIVITY });
-    await press('Eyelid redness', 'checkbox');
+    await pressControl('Eyelid redness', 'checkbox');
     expect(
       screen.getByText('Active (by the scoring convention)'),
     ).toBeOnTheScreen();

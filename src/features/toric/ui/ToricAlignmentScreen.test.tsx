@@ -12,11 +12,11 @@ import {
   reportUnavailable,
 } from '../../../../test/motion/driveMotion';
 import {
-  choose,
+  chooseOption,
   enterText,
   flushPromises,
-  layOut,
-  press,
+  layOutView,
+  pressControl,
   renderTool,
   saveWithLabel,
   setAppState,
@@ -56,9 +56,9 @@ async function openTool(params = {}, services = createFakeServices()) {
 
 async function openAlignment(params = RIGHT_EYE_PARAMS, services = undefined) {
   const context = await openTool(params, services);
-  layOut('camera-view', { width: 400, height: 400 });
+  layOutView('camera-view', { width: 400, height: 400 });
   context.moveTo({ rollDeg: 5 });
-  await press('Head is level');
+  await pressControl('Head is level');
   return context;
 }
 
@@ -146,13 +146,13 @@ describe('the live view', () => {
     const services = createFakeServices();
     services.camera.View = jest.fn(services.camera.View);
     await openAlignment(RIGHT_EYE_PARAMS, services);
-    await press('Zoom: 1×');
+    await pressControl('Zoom: 1×');
     expect(services.camera.View.mock.lastCall[0].zoomFactor).toBe(2);
   });
 
   it('reaches a target of 180 with a level device after snapping', async () => {
     const { moveTo } = await openAlignment({ eye: 'left', targetAxisDeg: '0' });
-    await press('Snap the line to the target');
+    await pressControl('Snap the line to the target');
     expectReadings('Target: 180°', 'Axis: 5°', 'Difference: 5°');
 
     moveTo({ rollDeg: 0 });
@@ -169,8 +169,8 @@ describe('the eye and the stage', () => {
 
   it('drops the target and the frozen frame when the eye changes', async () => {
     const { device } = await openAlignment();
-    await press('Freeze');
-    await choose('Left');
+    await pressControl('Freeze');
+    await chooseOption('Left');
 
     expectReadings('Target: none');
     expect(device.temporaryUris.size).toBe(0);
@@ -178,8 +178,8 @@ describe('the eye and the stage', () => {
 
   it('never guides the line to the target after surgery', async () => {
     await openAlignment({ eye: 'right', targetAxisDeg: '30' });
-    await press('Snap the line to the target');
-    await choose('Post-op');
+    await pressControl('Snap the line to the target');
+    await chooseOption('Post-op');
 
     expect(
       screen.getByText(/Lens at 95°, 65° anticlockwise of target/),
@@ -193,7 +193,7 @@ describe('the eye and the stage', () => {
       ...RIGHT_EYE_PARAMS,
       stage: 'postop',
     });
-    await press('Open rotation calculator');
+    await pressControl('Open rotation calculator');
 
     expect(
       screen.getByText('{"eye":"right","iolAxisDeg":"95"}'),
@@ -205,7 +205,7 @@ describe('the eye and the stage', () => {
 describe('a frozen frame', () => {
   it('keeps its roll when the device moves', async () => {
     const { moveTo } = await openAlignment();
-    await press('Freeze');
+    await pressControl('Freeze');
     moveTo({ rollDeg: 40, pitchDeg: 70 });
 
     expectReadings('Roll: +5°', 'Axis: 95°');
@@ -214,7 +214,7 @@ describe('a frozen frame', () => {
 
   it('reads the dragged line', async () => {
     await openAlignment();
-    await press('Freeze');
+    await pressControl('Freeze');
     act(() =>
       fireGestureHandler(getByGestureTestId('reading-line-drag'), [
         { x: 200, y: 100 },
@@ -222,7 +222,7 @@ describe('a frozen frame', () => {
         { x: 100, y: 100 },
       ]),
     );
-    await press('Turn the line 1° clockwise');
+    await pressControl('Turn the line 1° clockwise');
 
     expectReadings('Axis: 139°');
   });
@@ -230,7 +230,7 @@ describe('a frozen frame', () => {
   it('is refused and deleted if the device moves during the exposure', async () => {
     const { services, device, moveTo } = await openAlignment();
     const finishCapture = deferCapture(services);
-    await press('Freeze');
+    await pressControl('Freeze');
     moveTo({ rollDeg: 10 });
     finishCapture();
     await flushPromises();
@@ -242,8 +242,8 @@ describe('a frozen frame', () => {
   it('is discarded if the eye changes during the capture', async () => {
     const { services, device } = await openAlignment();
     const finishCapture = deferCapture(services);
-    await press('Freeze');
-    await choose('Left');
+    await pressControl('Freeze');
+    await chooseOption('Left');
     finishCapture();
     await flushPromises();
 
@@ -254,7 +254,7 @@ describe('a frozen frame', () => {
   it('reports a failed capture and keeps the live reading', async () => {
     const { services } = await openAlignment();
     services.camera.capture = () => Promise.reject(new Error('capture failed'));
-    await press('Freeze');
+    await pressControl('Freeze');
 
     expect(screen.getByText(/Could not take the picture/)).toBeOnTheScreen();
     expectReadings('Axis: 95°');
@@ -262,8 +262,8 @@ describe('a frozen frame', () => {
 
   it('asks before it is lost', async () => {
     await openAlignment();
-    await press('Freeze');
-    await press('Back');
+    await pressControl('Freeze');
+    await pressControl('Back');
     expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
   });
 });
@@ -271,9 +271,9 @@ describe('a frozen frame', () => {
 describe('saved readings', () => {
   it('stores the reading of the moment when save was pressed', async () => {
     const { services, moveTo } = await openAlignment();
-    await press('Save reading');
+    await pressControl('Save reading');
     moveTo({ rollDeg: 30 });
-    await press('Save');
+    await pressControl('Save');
 
     expect(await services.repository.listToricReadings()).toMatchObject([
       {
@@ -289,7 +289,7 @@ describe('saved readings', () => {
   it('records that the head-level check was skipped', async () => {
     const { services, moveTo } = await openTool(RIGHT_EYE_PARAMS);
     moveTo({ rollDeg: 0 });
-    await press('Skip');
+    await pressControl('Skip');
     const { content } = await saveWithLabel(services, 'Case A', 'Save reading');
     expect(content.outputs.warnings).toEqual([
       expect.stringMatching(/not checked for level/),
@@ -302,18 +302,18 @@ describe('saved readings', () => {
       targetAxisDeg: '72',
     });
     await saveWithLabel(services, 'Case A', 'Save reading');
-    await choose('Post-op');
-    await choose('Left');
-    await press('Set target axis');
+    await chooseOption('Post-op');
+    await chooseOption('Left');
+    await pressControl('Set target axis');
     expect(screen.queryByText('Case A')).toBeNull();
     expect(
       screen.getByText('Readings of the right eye are not listed.'),
     ).toBeOnTheScreen();
 
-    await press('Cancel');
-    await choose('Right');
-    await press('Set target axis');
-    await press('Case A');
+    await pressControl('Cancel');
+    await chooseOption('Right');
+    await pressControl('Set target axis');
+    await pressControl('Case A');
     expectReadings('Target: 72°');
   });
 });
@@ -337,7 +337,7 @@ describe('faults', () => {
     ).toBeOnTheScreen();
     expect(services.device.upVectorObservers.size).toBe(0);
 
-    await press('Enter by hand');
+    await pressControl('Enter by hand');
     await enterText('Measured axis', '84');
     const { content } = await saveWithLabel(services, 'Slit lamp');
     expect(content.outputs.description).toBe(

@@ -9,7 +9,7 @@ import { getResultLabel, startTest } from '../../../../../test/chartActions';
 import { measurePathBounds } from '../../../../../test/measurePathBounds';
 import {
   flushPromises,
-  press,
+  pressControl,
   renderTool,
   saveWithLabel,
 } from '../../../../../test/renderApp';
@@ -41,7 +41,7 @@ function finishBlank() {
   act(() => jest.advanceTimersByTime(BLANK_DURATION_MS));
 }
 
-function respond(buttonName) {
+function enterResponse(buttonName) {
   fireEvent.press(screen.getByLabelText(buttonName));
   finishBlank();
 }
@@ -78,15 +78,15 @@ it('shrinks the optotype after a swipe in its direction', async () => {
 it('ignores a second tap during the blank between optotypes', async () => {
   await startAdaptiveTest();
   fireEvent.press(screen.getByLabelText('Up'));
-  respond('Up');
+  enterResponse('Up');
   expect(screen.getByText('2 of 22')).toBeOnTheScreen();
 });
 
 it('shows the same optotype again after an undo', async () => {
   await startAdaptiveTest();
   const expectedPath = getOptotypePath();
-  respond('Not seen');
-  respond('Undo');
+  enterResponse('Not seen');
+  enterResponse('Undo');
   expect(getOptotypePath()).toBe(expectedPath);
 });
 
@@ -94,7 +94,7 @@ it('saves a threshold with its interval after 22 answers', async () => {
   const services = await startAdaptiveTest();
   // logMAR 0.3 at 3 m is 8.71 mm, or 52.2 dp.
   for (let trialIndex = 0; trialIndex < 22; trialIndex++) {
-    respond(getHeightDp() > 52 ? readDirection() : 'Not seen');
+    enterResponse(getHeightDp() > 52 ? readDirection() : 'Not seen');
   }
   await flushPromises();
   expect(getResultLabel()).toMatch(
@@ -106,8 +106,8 @@ it('saves a threshold with its interval after 22 answers', async () => {
 
 it('asks before discarding answers', async () => {
   await startAdaptiveTest();
-  respond('Not seen');
-  await press('Back');
-  await press('Discard');
+  enterResponse('Not seen');
+  await pressControl('Back');
+  await pressControl('Discard');
   expect(screen.getByText('Practice')).toBeOnTheScreen();
 });

@@ -5,8 +5,7 @@ import { SessionDialogs } from '../../../../components/chart/session/SessionDial
 import { SessionResult } from '../../../../components/chart/session/SessionResult';
 import { useTestSession } from '../../../../components/chart/session/useTestSession';
 import { listOptions } from '../../../../components/ui/option';
-import { FormField } from '../../../../components/ui/FormField';
-import { SegmentedControl } from '../../../../components/ui/SegmentedControl';
+import { SegmentedField } from '../../../../components/ui/SegmentedField';
 import { CHART_DISTANCE_RANGE } from '../../../../core/distance';
 import { LANDOLT_C } from '../../../../core/optotypes/landoltC';
 import { SLOAN_LETTERS } from '../../../../core/optotypes/sloan';
@@ -68,17 +67,13 @@ export default function AdaptiveAcuityScreen({
         <PracticeView
           {...viewProps}
           settingsForm={
-            <FormField
+            <SegmentedField
               label="Optotypes"
               hint="More alternatives give a narrower interval"
-            >
-              <SegmentedControl
-                label="Optotypes"
-                options={listOptions(SET_LABELS)}
-                value={setName}
-                onChange={storeSetName}
-              />
-            </FormField>
+              options={listOptions(SET_LABELS)}
+              value={setName}
+              onChange={storeSetName}
+            />
           }
           onStart={range =>
             controller.requestStart(

@@ -35,10 +35,16 @@ describe('check 8, Offline use', () => {
       await flushPromises();
 
       const content = within(screen.getByTestId(`tool-${toolId}`));
-      if (content.queryByTestId('stimulus')) {
+      if (tool.id === 'fluorescein-light') {
+        expect(content.getByTestId('stimulus')).toHaveStyle({
+          backgroundColor: '#0047AB',
+        });
+      } else if (content.queryByTestId('stimulus')) {
         layOutView('stimulus', PHONE_FIELD);
         await flushPromises();
         expect(content.getByTestId('stimulus')).not.toBeEmptyElement();
+      } else if (content.queryByTestId('camera-view')) {
+        expect(content.getByTestId(/^camera-(back|front)$/)).toBeOnTheScreen();
       } else {
         expect(
           content.getByRole('heading', { name: tool.title }),

@@ -29,7 +29,6 @@ export function ResultBar({
           <Typography
             variant="overline"
             color={isUrgent ? 'text' : 'accent'}
-            numberOfLines={1}
             maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
           >
             {result ? result.summary.title : pending.title}

@@ -1,5 +1,12 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { colors, MIN_TOUCH_SIZE, radii } from '../../theme';
@@ -25,6 +32,51 @@ interface LevelStripProps {
   scale?: ReactNode;
 }
 
+interface LevelButtonProps extends StripItem {
+  levelName: string;
+  isSelected: boolean;
+  onSelect: (level: number) => void;
+}
+
+/** Memoised, so that a change of line renders two buttons and not the whole strip. */
+const LevelButton = memo(function LevelButtonContent({
+  level,
+  label,
+  isOnScreen,
+  unavailableReason,
+  levelName,
+  isSelected,
+  onSelect,
+}: LevelButtonProps): ReactElement {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={`${levelName} ${label}`}
+      accessibilityHint={unavailableReason}
+      aria-checked={isSelected}
+      onPress={() => onSelect(level)}
+      style={styles.item}
+    >
+      <View
+        style={[
+          styles.pill,
+          isOnScreen && styles.onScreenPill,
+          isSelected && styles.selectedPill,
+        ]}
+      >
+        <Typography
+          variant={isSelected ? 'label' : 'caption'}
+          color={isSelected ? 'onAccent' : 'secondary'}
+          maxFontSizeMultiplier={1.15}
+          style={unavailableReason !== undefined && styles.unavailableLabel}
+        >
+          {label}
+        </Typography>
+      </View>
+    </Touchable>
+  );
+});
+
 export function LevelStrip({
   items,
   levelName,
@@ -32,6 +84,7 @@ export function LevelStrip({
   onSelect,
   scale,
 }: LevelStripProps): ReactElement {
+  const selectLevel = useLatestCallback(onSelect);
   const scrollRef = useRef<ScrollView>(null);
   const [size, handleLayout] = useLayoutSize();
   const selectedIndex = items.findIndex(item => item.level === selectedLevel);
@@ -55,39 +108,15 @@ export function LevelStrip({
     >
       <View style={styles.items}>
         {scale && <View style={styles.scale}>{scale}</View>}
-        {items.map(({ level, label, isOnScreen, unavailableReason }) => {
-          const isSelected = level === selectedLevel;
-          return (
-            <Touchable
-              key={level}
-              role="radio"
-              aria-label={`${levelName} ${label}`}
-              accessibilityHint={unavailableReason}
-              aria-checked={isSelected}
-              onPress={() => onSelect(level)}
-              style={styles.item}
-            >
-              <View
-                style={[
-                  styles.pill,
-                  isOnScreen && styles.onScreenPill,
-                  isSelected && styles.selectedPill,
-                ]}
-              >
-                <Typography
-                  variant={isSelected ? 'label' : 'caption'}
-                  color={isSelected ? 'onAccent' : 'secondary'}
-                  maxFontSizeMultiplier={1.15}
-                  style={
-                    unavailableReason !== undefined && styles.unavailableLabel
-                  }
-                >
-                  {label}
-                </Typography>
-              </View>
-            </Touchable>
-          );
-        })}
+        {items.map(item => (
+          <LevelButton
+            key={item.level}
+            {...item}
+            levelName={levelName}
+            isSelected={item.level === selectedLevel}
+            onSelect={selectLevel}
+          />
+        ))}
       </View>
     </ScrollView>
   );

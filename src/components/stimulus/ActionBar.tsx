@@ -5,6 +5,7 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { radii, spacing } from '../../theme';
 import type { IconSource } from '../../types/icon';
 import { Icon } from '../ui/Icon';
+import { memoizePressable } from '../ui/memoizePressable';
 import { useToneColors } from '../ui/ToneContext';
 import { Touchable } from '../ui/Touchable';
 import { Typography } from '../ui/Typography';
@@ -21,13 +22,47 @@ export interface BarAction {
   isDisabled?: boolean;
 }
 
+const ActionButton = memoizePressable(function ActionButtonContent({
+  icon,
+  label,
+  shortLabel = label,
+  onPress,
+  isActive,
+  isDisabled,
+}: BarAction): ReactElement {
+  const tone = useToneColors();
+  const { isNarrow, hasLargeText } = useWindowLayout();
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={isActive}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.action, isActive && { backgroundColor: tone.accent }]}
+    >
+      <Icon
+        source={icon}
+        size={20}
+        color={isActive ? tone.onAccent : tone.accent}
+      />
+      <Typography
+        variant="micro"
+        color={isActive ? 'onAccent' : 'secondary'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+      >
+        {isNarrow || hasLargeText ? shortLabel : label}
+      </Typography>
+    </Touchable>
+  );
+});
+
 export function ActionBar({
   actions,
 }: {
   actions: readonly BarAction[];
 }): ReactElement {
   const tone = useToneColors();
-  const { isNarrow, hasLargeText } = useWindowLayout();
   return (
     <View
       style={[
@@ -35,42 +70,9 @@ export function ActionBar({
         { borderColor: tone.border, backgroundColor: tone.surface },
       ]}
     >
-      {actions.map(
-        ({
-          icon,
-          label,
-          shortLabel = label,
-          onPress,
-          isActive,
-          isDisabled,
-        }) => (
-          <Touchable
-            key={label}
-            aria-label={label}
-            aria-selected={isActive}
-            disabled={isDisabled}
-            onPress={() => onPress()}
-            style={[
-              styles.action,
-              isActive && { backgroundColor: tone.accent },
-            ]}
-          >
-            <Icon
-              source={icon}
-              size={20}
-              color={isActive ? tone.onAccent : tone.accent}
-            />
-            <Typography
-              variant="micro"
-              color={isActive ? 'onAccent' : 'secondary'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.15}
-            >
-              {isNarrow || hasLargeText ? shortLabel : label}
-            </Typography>
-          </Touchable>
-        ),
-      )}
+      {actions.map(action => (
+        <ActionButton key={action.label} {...action} />
+      ))}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import {
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import type { IconSource } from '../../types/icon';
 import { Icon } from './Icon';
+import { memoizePressable } from './memoizePressable';
 import { useToneColors } from './ToneContext';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -24,7 +25,7 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
+export const Button = memoizePressable(function ButtonContent({
   label,
   onPress,
   variant = 'primary',
@@ -43,7 +44,7 @@ export function Button({
   const isText = variant === 'text';
   return (
     <Touchable
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={isDisabled || isBusy}
       aria-label={label}
       aria-busy={isBusy}
@@ -68,7 +69,7 @@ export function Button({
       </Typography>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

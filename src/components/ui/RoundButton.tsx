@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE, radii } from '../../theme';
 import type { IconSource } from '../../types/icon';
 import { Icon } from './Icon';
+import { memoizePressable } from './memoizePressable';
 import { useToneColors } from './ToneContext';
 import { Touchable } from './Touchable';
 
@@ -16,7 +17,7 @@ interface RoundButtonProps {
   isDisabled?: boolean;
 }
 
-export function RoundButton({
+export const RoundButton = memoizePressable(function RoundButtonContent({
   icon,
   label,
   onPress,
@@ -27,14 +28,14 @@ export function RoundButton({
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={isDisabled}
       style={[styles.button, { borderColor: border, backgroundColor: surface }]}
     >
       <Icon source={icon} size={20} color={iconColor ?? text} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -42,22 +42,23 @@ function traceRow(
     runStartPx = endPx;
   }
 
+  // This runs for each dot edge, and an interpreter compares faster than it calls Math.
   while (true) {
     const nextLeftPx = left[leftIndex]?.startPx ?? Infinity;
     const nextRightPx = right[rightIndex]?.startPx ?? Infinity;
-    const edgePx = Math.min(nextLeftPx, nextRightPx);
+    const edgePx = nextLeftPx < nextRightPx ? nextLeftPx : nextRightPx;
     if (edgePx >= sidePx) {
       endRun(sidePx);
       return paths;
     }
-    leftIndex += Number(nextLeftPx === edgePx);
-    rightIndex += Number(nextRightPx === edgePx);
+    leftIndex += nextLeftPx === edgePx ? 1 : 0;
+    rightIndex += nextRightPx === edgePx ? 1 : 0;
     const viewer = getViewer(
       left[leftIndex - 1]?.isLit ?? false,
       right[rightIndex - 1]?.isLit ?? false,
     );
     if (viewer !== runViewer) {
-      endRun(Math.max(0, edgePx));
+      endRun(edgePx > 0 ? edgePx : 0);
       runViewer = viewer;
     }
   }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
 import { Illustration } from '../../../components/ui/Illustration';
+import { memoizeByValue } from '../../../components/ui/memoizeByValue';
 import type { Eye } from '../../../types/records';
 import {
   ZONE_NUMERALS,
@@ -15,7 +16,7 @@ import { createZonePaths } from './zoneDrawing';
 const SIZE = 64;
 const CENTER = { x: SIZE / 2, y: SIZE / 2 };
 
-export function ZonePicture({
+export const ZonePicture = memoizeByValue(function ZonePictureContent({
   eye,
   zone,
 }: {
@@ -34,7 +35,7 @@ export function ZonePicture({
       ))}
     </Illustration>
   );
-}
+});
 
 const VESSELS: Record<
   VesselState,
@@ -57,7 +58,7 @@ const VESSELS: Record<
   },
 };
 
-export function VesselPicture({
+export const VesselPicture = memoizeByValue(function VesselPictureContent({
   vesselState,
 }: {
   vesselState: VesselState;
@@ -82,7 +83,7 @@ export function VesselPicture({
       </G>
     </Illustration>
   );
-}
+});
 
 /** The retina in section, above the wall of the eye. */
 const STAGE_PATHS: Record<RopStage, string> = {
@@ -93,7 +94,11 @@ const STAGE_PATHS: Record<RopStage, string> = {
   5: 'M2 4C14 4 22 12 24 26C26 12 34 4 46 4',
 };
 
-export function StagePicture({ stage }: { stage: RopStage }): ReactElement {
+export const StagePicture = memoizeByValue(function StagePictureContent({
+  stage,
+}: {
+  stage: RopStage;
+}): ReactElement {
   return (
     <Illustration
       label={`Stage ${stage} in section`}
@@ -117,4 +122,4 @@ export function StagePicture({ stage }: { stage: RopStage }): ReactElement {
       />
     </Illustration>
   );
-}
+});

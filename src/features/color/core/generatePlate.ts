@@ -1,3 +1,5 @@
+import { lruMemoize } from '@reduxjs/toolkit';
+
 import { clamp, createIndexes, type Point } from '../../../core/math';
 import { createRandom, type Random } from '../../../core/random';
 import { requireDefined } from '../../../core/requireDefined';
@@ -65,6 +67,27 @@ function createPatchNoise(random: Random): (point: Point) => number {
     );
 }
 
+const PACKING_SEED = 1;
+
+/** Packing is most of a plate's cost, so the plates of one size share it and each turns it by its own angle. */
+const getPackedDiscs = lruMemoize((diameterDp: number): Disc[] => {
+  const maxDotRadius = Math.min(
+    DOT_RADIUS_COEFFICIENT * Math.sqrt(diameterDp),
+    MAX_DOT_RADIUS_FRACTION * diameterDp,
+  );
+  return packDiscs(diameterDp / 2, maxDotRadius, createRandom(PACKING_SEED));
+});
+
+function rotateDiscs(discs: readonly Disc[], angleRad: number): Disc[] {
+  const cosine = Math.cos(angleRad);
+  const sine = Math.sin(angleRad);
+  return discs.map(({ x, y, radius }) => ({
+    x: x * cosine - y * sine,
+    y: x * sine + y * cosine,
+    radius,
+  }));
+}
+
 /**
  * The dots of `plate` in a square of side `diameterDp`. Position, size, tint and luminance are
  * drawn without reference to the figure, so none of them carries information about it.
@@ -79,12 +102,8 @@ export function generatePlateDots(
   const isInFigure = createFigureMask(figure);
   const samplePatchNoise = createPatchNoise(random);
   const levelCount = LUMINANCE_FACTORS.length;
-  const maxDotRadius = Math.min(
-    DOT_RADIUS_COEFFICIENT * Math.sqrt(diameterDp),
-    MAX_DOT_RADIUS_FRACTION * diameterDp,
-  );
 
-  return packDiscs(plateRadius, maxDotRadius, random).map(
+  return rotateDiscs(getPackedDiscs(diameterDp), 2 * Math.PI * random()).map(
     ({ x, y, radius }) => {
       const point = { x: x / plateRadius, y: y / plateRadius };
       const level =

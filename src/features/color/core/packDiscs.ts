@@ -48,7 +48,7 @@ function createDiscIndex(plateRadius: number, maxRadius: number): DiscIndex {
       const neighbors: Disc[] = [];
       for (const offset of cellOffsets) {
         cells[cellIndex + offset]?.forEach(other => {
-          if (other !== disc && isOverlapping(disc, other, 2 * maxRadius)) {
+          if (other !== disc && isWithinGap(disc, other, 2 * maxRadius)) {
             neighbors.push(other);
           }
         });
@@ -58,12 +58,29 @@ function createDiscIndex(plateRadius: number, maxRadius: number): DiscIndex {
   };
 }
 
-function isOverlapping(first: Disc, second: Disc, clearance = 0): boolean {
+/** Whether the gap between the discs is under `maxGap`. */
+function isWithinGap(first: Disc, second: Disc, maxGap: number): boolean {
   const deltaX = first.x - second.x;
   const deltaY = first.y - second.y;
-  const minDistance =
-    first.radius + second.radius + clearance - CONTACT_TOLERANCE;
-  return deltaX * deltaX + deltaY * deltaY < minDistance * minDistance;
+  return (
+    deltaX * deltaX + deltaY * deltaY <
+    (first.radius + second.radius + maxGap) ** 2
+  );
+}
+
+/** The innermost loop of packing, so it makes no call for each disc. */
+function hasOverlap({ x, y, radius }: Disc, others: readonly Disc[]): boolean {
+  const reach = radius - CONTACT_TOLERANCE;
+  for (let index = others.length - 1; index >= 0; index--) {
+    const other = others[index] as Disc;
+    const deltaX = x - other.x;
+    const deltaY = y - other.y;
+    const minDistance = reach + other.radius;
+    if (deltaX * deltaX + deltaY * deltaY < minDistance * minDistance) {
+      return true;
+    }
+  }
+  return false;
 }
 
 /** The disc of `radius` that touches both discs, on one fixed side, or null if they are too far apart. */
@@ -132,20 +149,35 @@ export function packDiscs(
   // The smallest discs are left out of the draw, because gaps supply enough of them.
   const pickRadiusIndex = (): number => floor(random() * (radii.length - 1));
 
+  const minRadius = Math.min(...radii);
+
+  function fitRadius(
+    parent: Disc,
+    neighbor: Disc,
+    nearby: Disc[],
+    radius: number,
+  ): Disc | null {
+    const disc = findTangentDisc(parent, neighbor, radius);
+    return disc &&
+      !hasOverlap(disc, nearby) &&
+      sqrt(disc.x * disc.x + disc.y * disc.y) + radius <= plateRadius
+      ? disc
+      : null;
+  }
+
   function fitDisc(parent: Disc, neighbor: Disc, nearby: Disc[]): Disc | null {
-    for (let index = pickRadiusIndex(); index < radii.length; index++) {
-      const disc = findTangentDisc(parent, neighbor, radii[index] ?? 0);
-      if (!disc) {
-        return null;
-      }
-      if (
-        !nearby.some(other => isOverlapping(disc, other)) &&
-        sqrt(disc.x * disc.x + disc.y * disc.y) + disc.radius <= plateRadius
-      ) {
+    // Most gaps are already full, and the smallest disc shows that in one attempt.
+    const smallestDisc = fitRadius(parent, neighbor, nearby, minRadius);
+    if (!smallestDisc) {
+      return null;
+    }
+    for (const radius of radii.slice(pickRadiusIndex(), -1)) {
+      const disc = fitRadius(parent, neighbor, nearby, radius);
+      if (disc) {
         return disc;
       }
     }
-    return null;
+    return smallestDisc;
   }
 
   createRimDiscs(

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
 import { Illustration } from '../../../components/ui/Illustration';
+import { memoizeByValue } from '../../../components/ui/memoizeByValue';
 import { createEllipsePath } from '../../../core/shapePath';
 import type { Topography } from '../core/ectasiaRiskScore';
 import { PALETTE } from './palette';
@@ -40,24 +41,26 @@ const CONTOURS: Record<Topography, readonly string[]> = {
 };
 
 /** A schematic axial curvature map. */
-export function TopographyPicture({
-  topography,
-}: {
-  topography: Topography;
-}): ReactElement {
-  return (
-    <Illustration
-      label="Schematic curvature map"
-      width={54}
-      height={54}
-      maxWidth={54}
-    >
-      <G transform="translate(27 27)">
-        <Circle r={26} fill={PALETTE.flatCornea} />
-        {CONTOURS[topography].map((path, index) => (
-          <Path key={index} d={path} fill={CONTOUR_COLORS[index]} />
-        ))}
-      </G>
-    </Illustration>
-  );
-}
+export const TopographyPicture = memoizeByValue(
+  function TopographyPictureContent({
+    topography,
+  }: {
+    topography: Topography;
+  }): ReactElement {
+    return (
+      <Illustration
+        label="Schematic curvature map"
+        width={54}
+        height={54}
+        maxWidth={54}
+      >
+        <G transform="translate(27 27)">
+          <Circle r={26} fill={PALETTE.flatCornea} />
+          {CONTOURS[topography].map((path, index) => (
+            <Path key={index} d={path} fill={CONTOUR_COLORS[index]} />
+          ))}
+        </G>
+      </Illustration>
+    );
+  },
+);

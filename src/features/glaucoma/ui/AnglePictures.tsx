@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Path, Rect } from 'react-native-svg';
 
 import { Illustration } from '../../../components/ui/Illustration';
+import { memoizeByValue } from '../../../components/ui/memoizeByValue';
 import { convertToRadians } from '../../../core/angles';
 import { colors } from '../../../theme';
 import { ANGLE_PALETTE } from './anglePalette';
@@ -10,35 +11,37 @@ const SIZE = { width: 80, height: 56 };
 const CORNEA_WIDTH = 16;
 
 /** The slit beam: the corneal section, the dark chamber, and the beam on the iris. */
-export function VanHerickPicture({
-  depthToThicknessRatio,
-}: {
-  depthToThicknessRatio: number;
-}): ReactElement {
-  const gapWidth = CORNEA_WIDTH * depthToThicknessRatio;
-  const corneaX = 28 - gapWidth / 2;
-  const createBand = (x: number, width: number): string =>
-    `M${x + 4} 5q-8 23 0 46h${width}q-8-23 0-46z`;
-  return (
-    <Illustration label="Slit beam on the cornea and the iris" {...SIZE}>
-      <Rect {...SIZE} rx={8} fill={ANGLE_PALETTE.darkRoom} />
-      <Path
-        d={createBand(corneaX, CORNEA_WIDTH)}
-        fill={ANGLE_PALETTE.corneaBeam}
-      />
-      <Path
-        d={createBand(corneaX + CORNEA_WIDTH + gapWidth, 7)}
-        fill={ANGLE_PALETTE.irisBeam}
-      />
-    </Illustration>
-  );
-}
+export const VanHerickPicture = memoizeByValue(
+  function VanHerickPictureContent({
+    depthToThicknessRatio,
+  }: {
+    depthToThicknessRatio: number;
+  }): ReactElement {
+    const gapWidth = CORNEA_WIDTH * depthToThicknessRatio;
+    const corneaX = 28 - gapWidth / 2;
+    const createBand = (x: number, width: number): string =>
+      `M${x + 4} 5q-8 23 0 46h${width}q-8-23 0-46z`;
+    return (
+      <Illustration label="Slit beam on the cornea and the iris" {...SIZE}>
+        <Rect {...SIZE} rx={8} fill={ANGLE_PALETTE.darkRoom} />
+        <Path
+          d={createBand(corneaX, CORNEA_WIDTH)}
+          fill={ANGLE_PALETTE.corneaBeam}
+        />
+        <Path
+          d={createBand(corneaX + CORNEA_WIDTH + gapWidth, 7)}
+          fill={ANGLE_PALETTE.irisBeam}
+        />
+      </Illustration>
+    );
+  },
+);
 
 const APEX = { x: 15, y: 45 };
 const CORNEA_SLOPE_DEG = 42;
 
 /** A section through the angle. The cornea is fixed, and the iris closes towards it. */
-export function ShafferPicture({
+export const ShafferPicture = memoizeByValue(function ShafferPictureContent({
   angleDeg,
 }: {
   angleDeg: number;
@@ -77,4 +80,4 @@ export function ShafferPicture({
       )}
     </Illustration>
   );
-}
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
 import { Illustration } from '../../../components/ui/Illustration';
+import { memoizeByValue } from '../../../components/ui/memoizeByValue';
 import { createIndexes } from '../../../core/math';
 import { createEllipsePath } from '../../../core/shapePath';
 import { colors } from '../../../theme';
@@ -36,7 +37,7 @@ const NEW_VESSEL_PATH =
   'M57 40c-9-3-8-11-3-9s3 9 3 9c0-12 9-13 8-7s-8 7-8 7c12-4 14 4 8 4s-8-4-8-4c6 9-1 13-3 8s3-8 3-8';
 
 /** The fundus as it is seen upright: the disc is nasal, so a right eye has it on the right. */
-export function FundusPicture({
+export const FundusPicture = memoizeByValue(function FundusPictureContent({
   finding,
   eye,
 }: {
@@ -91,7 +92,7 @@ export function FundusPicture({
       </G>
     </Illustration>
   );
-}
+});
 
 const QUADRANT_PATHS = [
   'M13 11V1a10 10 0 0 1 10 10z',
@@ -101,7 +102,7 @@ const QUADRANT_PATHS = [
 ];
 
 /** Shows how many quadrants are affected, not which. */
-export function QuadrantPicture({
+export const QuadrantPicture = memoizeByValue(function QuadrantPictureContent({
   quadrantCount,
 }: {
   quadrantCount: number;
@@ -124,7 +125,7 @@ export function QuadrantPicture({
       ))}
     </Illustration>
   );
-}
+});
 
 const DRUSEN_RADII: Record<DrusenSize, number> = {
   none: 0,
@@ -140,7 +141,7 @@ interface MaculaPictureProps {
 }
 
 /** The macula alone, enlarged. It has no disc, so it serves either eye. */
-export function MaculaPicture({
+export const MaculaPicture = memoizeByValue(function MaculaPictureContent({
   drusen = 'none',
   hasPigment,
   lateSigns = 'none',
@@ -180,4 +181,4 @@ export function MaculaPicture({
       )}
     </Illustration>
   );
-}
+});

@@ -2,6 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 
 import { Illustration } from '../../../components/ui/Illustration';
+import { memoizeByValue } from '../../../components/ui/memoizeByValue';
 import { EYES } from '../../../core/eye';
 import type { Point } from '../../../core/math';
 import { colors } from '../../../theme';
@@ -24,7 +25,7 @@ interface EyePairPictureProps {
 }
 
 /** Both eyes as the examiner sees them. */
-export function EyePairPicture({
+export const EyePairPicture = memoizeByValue(function EyePairPictureContent({
   label,
   irisOffsets,
   tiltSide,
@@ -72,4 +73,4 @@ export function EyePairPicture({
       </G>
     </Illustration>
   );
-}
+});

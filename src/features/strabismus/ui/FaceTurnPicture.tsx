@@ -2,13 +2,18 @@ import type { ReactElement } from 'react';
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
 
 import { Illustration } from '../../../components/ui/Illustration';
+import { memoizeByValue } from '../../../components/ui/memoizeByValue';
 import { colors } from '../../../theme';
 import type { Eye } from '../../../types/records';
 import { SIDE_SIGNS } from './examinerView';
 import { PALETTE } from './palette';
 
 /** The nose points to `side`, and the eyes look back at the examiner. */
-export function FaceTurnPicture({ side }: { side: Eye }): ReactElement {
+export const FaceTurnPicture = memoizeByValue(function FaceTurnPictureContent({
+  side,
+}: {
+  side: Eye;
+}): ReactElement {
   return (
     <Illustration
       label={`Face turned to the patient’s ${side}`}
@@ -43,4 +48,4 @@ export function FaceTurnPicture({ side }: { side: Eye }): ReactElement {
       </G>
     </Illustration>
   );
-}
+});

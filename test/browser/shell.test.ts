@@ -24,7 +24,7 @@ it('goes from a fresh install to a drawn chart, across a reload', async () => {
 
 it('reorders favourites by dragging a handle', async () => {
   const { page } = await openPreview('scenario=reorder-favorites');
-  const { x, y } = await page.getByLabel('Move Tumbling E').boundingBox();
+  const { x, y } = await page.getByLabel(/^Move Tumbling E/).boundingBox();
 
   await page.mouse.move(x + 20, y + 20);
   await page.mouse.down();

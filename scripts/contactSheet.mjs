@@ -37,11 +37,11 @@ export function enlargeText(page) {
       const fiberKey = Object.keys(element).find(key =>
         key.startsWith('__reactFiber'),
       );
-      // The Text or TextInput is within a few components of its DOM element.
+      // The Text or TextInput lies between its DOM element and the parent element.
       for (
-        let fiber = element[fiberKey], depth = 0;
-        fiber && depth < 4;
-        fiber = fiber.return, depth++
+        let fiber = element[fiberKey].return;
+        fiber && typeof fiber.type !== 'string';
+        fiber = fiber.return
       ) {
         const { allowFontScaling, maxFontSizeMultiplier } =
           fiber.memoizedProps ?? {};

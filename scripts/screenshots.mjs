@@ -35,8 +35,11 @@ async function captureScreen(browser, { name, query }, deviceName) {
     DEVICES[deviceName],
   );
   if (options['large-text']) {
-    await enlargeText(page);
-    await waitUntilSettled(page);
+    // The second pass reaches text that the first one's new layout brings on screen.
+    for (let passIndex = 0; passIndex < 2; passIndex++) {
+      await enlargeText(page);
+      await waitUntilSettled(page);
+    }
   }
   const png = await page.screenshot();
   await page.close();

@@ -51,6 +51,9 @@ export function CalculatorScreen<FieldSet extends Fields>({
     definition.selectMethod?.(evaluation.partialValues) ?? definition.method;
   const form = { texts, updateTexts, partialValues: evaluation.partialValues };
   const visibility = useResultVisibility();
+  // The form is above the result in one pane, and can run on below it in two.
+  const isResultHidden =
+    visibility.position === (hasTwoPanes ? 'above' : 'below');
   const isTyping = focus.focusedName !== null && isKeyboardVisible;
   const paneStyle = [styles.pane, hasTwoPanes && styles.sidePane];
 
@@ -90,7 +93,7 @@ export function CalculatorScreen<FieldSet extends Fields>({
           {definition.renderReference?.(form)}
         </View>
       </ScrollColumn>
-      {!isTyping && result && visibility.isBelowViewport && (
+      {!isTyping && result && isResultHidden && (
         <ResultBar outcome={outcome}>
           <Button
             variant="text"

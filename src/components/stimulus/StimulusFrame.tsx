@@ -126,24 +126,26 @@ export function StimulusFrame(props: StimulusFrameProps): ReactElement {
           onBack={goBack}
           onOpenSettings={openSettings}
           pills={
-            <>
-              {distance && (
-                <StimulusPills
-                  title={
-                    readings.length > 0
-                      ? (tool.shortTitle ?? tool.title)
-                      : undefined
-                  }
-                  hasOtherPills={Boolean(props.pills)}
-                  distance={distance}
-                  onEditDistance={openSettings}
-                  onMeasureDistance={
-                    cameraDistance === 'enabled' ? measureDistance : undefined
-                  }
-                />
-              )}
-              {props.pills}
-            </>
+            (distance || props.pills) && (
+              <>
+                {distance && (
+                  <StimulusPills
+                    title={
+                      readings.length > 0
+                        ? (tool.shortTitle ?? tool.title)
+                        : undefined
+                    }
+                    hasOtherPills={Boolean(props.pills)}
+                    distance={distance}
+                    onEditDistance={openSettings}
+                    onMeasureDistance={
+                      cameraDistance === 'enabled' ? measureDistance : undefined
+                    }
+                  />
+                )}
+                {props.pills}
+              </>
+            )
           }
         />
       )}

@@ -93,7 +93,7 @@ export function StimulusHeader({
             </Typography>
           )}
         </View>
-        {isWide && pillRow}
+        {isWide && Boolean(pills) && pillRow}
         <RoundButton
           icon="options-outline"
           label="Test settings"

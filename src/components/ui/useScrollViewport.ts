@@ -9,10 +9,15 @@ import {
 /** Room under an input for its hint or error. */
 const HINT_HEIGHT = 44;
 
+/** The visible part, in content coordinates. */
+export interface Viewport {
+  offset: number;
+  height: number;
+}
+
 export interface ScrollViewportOptions {
   scrollRef?: RefObject<ScrollView | null>;
-  /** Reports the lower edge of the visible part, in content coordinates. */
-  onViewportChange?: (viewportBottom: number) => void;
+  onViewportChange?: (viewport: Viewport) => void;
 }
 
 interface ScrollViewport {
@@ -31,9 +36,9 @@ export function useScrollViewport(
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
 
-  function updateViewport(changes: Partial<typeof viewportRef.current>): void {
-    const { offset, height } = Object.assign(viewportRef.current, changes);
-    options.onViewportChange?.(offset + height);
+  function updateViewport(changes: Partial<Viewport>): void {
+    viewportRef.current = { ...viewportRef.current, ...changes };
+    options.onViewportChange?.(viewportRef.current);
   }
 
   function revealFocusedInput(content: View): void {

@@ -58,7 +58,8 @@ export function CardCalibration({
     scale,
   );
   const overlaysCard =
-    areaSize !== null && cardHeight + CHROME_HEIGHT > areaSize.height;
+    areaSize !== null &&
+    cardHeight + CHROME_HEIGHT * window.fontScale > areaSize.height;
 
   const save = useAsyncAction(async (method: ScreenCalibration['method']) => {
     const { deviceModel, pixelRatio, shortSideDp, longSideDp } = screen;

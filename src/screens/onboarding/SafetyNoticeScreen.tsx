@@ -41,13 +41,16 @@ export function SafetyNoticeScreen(): ReactElement {
           </Typography>
         </View>
         <SafetyStatements />
+        {/* It scrolls with the statements, so that they pass on screen before it can be ticked. */}
+        <View style={styles.acknowledgement}>
+          <Checkbox
+            label="I am a qualified eye-care professional and accept these terms."
+            value={isAcknowledged}
+            onChange={setIsAcknowledged}
+          />
+        </View>
       </ScrollColumn>
       <FooterColumn>
-        <Checkbox
-          label="I am a qualified eye-care professional and accept these terms."
-          value={isAcknowledged}
-          onChange={setIsAcknowledged}
-        />
         <Button
           label="Continue"
           isDisabled={!isAcknowledged}
@@ -60,5 +63,6 @@ export function SafetyNoticeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   introduction: { gap: 14, paddingTop: spacing.md },
+  acknowledgement: { flexGrow: 1, justifyContent: 'flex-end' },
   tagline: { color: colors.accentSoft },
 });

@@ -13,16 +13,14 @@ export async function findNativeFaces({ uri }: Photo): Promise<NativeFace[]> {
     runLandmarks: true,
     minFaceSize: MIN_FACE_SIZE,
   });
-  return detector
-    .detectFaces(uri)
-    .flatMap(({ landmarks, bounds, yawAngle }) =>
-      landmarks?.LEFT_EYE && landmarks.RIGHT_EYE
-        ? {
-            bounds,
-            firstEye: landmarks.LEFT_EYE,
-            secondEye: landmarks.RIGHT_EYE,
-            yawDeg: yawAngle,
-          }
-        : [],
-    );
+  return detector.detectFaces(uri).flatMap(({ landmarks, bounds, yawAngle }) =>
+    landmarks?.LEFT_EYE && landmarks.RIGHT_EYE
+      ? {
+          bounds,
+          firstEye: landmarks.LEFT_EYE,
+          secondEye: landmarks.RIGHT_EYE,
+          yawDeg: yawAngle,
+        }
+      : [],
+  );
 }

@@ -31,7 +31,10 @@ export function OptionCards<Value extends string | number>({
   columnCount = 1,
 }: OptionCardsProps<Value>): ReactElement {
   const { hasLargeText } = useWindowLayout();
-  const isList = columnCount === 1;
+  // Large text has no room beside a picture.
+  const isList =
+    columnCount === 1 &&
+    !(hasLargeText && options.some(option => option.picture));
   const align = isList ? undefined : 'center';
 
   function renderCard(option: CardOption<Value>): ReactElement {

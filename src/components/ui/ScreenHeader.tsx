@@ -34,7 +34,7 @@ export function ScreenHeader({
         variant="heading"
         role="heading"
         align="center"
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
         style={styles.title}
       >

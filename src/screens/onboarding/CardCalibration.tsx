@@ -6,6 +6,7 @@ import { ButtonRow } from '../../components/ui/ButtonRow';
 import { SaveFailureBanner } from '../../components/ui/SaveFailureBanner';
 import { Slider } from '../../components/ui/Slider';
 import { Typography } from '../../components/ui/Typography';
+import { layOutCard } from '../../core/cardLayout';
 import {
   CARD_SIZE_MM,
   convertMmToDp,
@@ -31,10 +32,6 @@ import {
 import type { ScreenCalibration } from '../../types/records';
 import { CardOutline } from './CardOutline';
 
-const HEADING_HEIGHT = 62;
-/** The height of the heading and the controls together, when they lie outside the card. */
-const CHROME_HEIGHT = 216;
-
 interface CardCalibrationProps {
   /** Replaces "Skip" with "Cancel", and is called after saving too. */
   onClose?: () => void;
@@ -57,9 +54,13 @@ export function CardCalibration({
     isUpright ? CARD_SIZE_MM.longEdge : CARD_SIZE_MM.shortEdge,
     scale,
   );
-  const overlaysCard =
-    areaSize !== null &&
-    cardHeight + CHROME_HEIGHT * window.fontScale > areaSize.height;
+  const { centerY, overlaidHeadingMargin, overlaidControlsMargin } = layOutCard(
+    areaSize?.height ?? window.height,
+    cardHeight,
+    window.fontScale,
+  );
+  const isHeadingOverlaid = overlaidHeadingMargin !== null;
+  const areControlsOverlaid = overlaidControlsMargin !== null;
 
   const save = useAsyncAction(async (method: ScreenCalibration['method']) => {
     const { deviceModel, pixelRatio, shortSideDp, longSideDp } = screen;
@@ -78,7 +79,6 @@ export function CardCalibration({
     onClose?.();
   });
 
-  const cardShift = overlaysCard ? 0 : CHROME_HEIGHT - 2 * HEADING_HEIGHT;
   return (
     <View
       testID="calibration-area"
@@ -90,43 +90,56 @@ export function CardCalibration({
           <CardOutline
             areaSize={{
               width: areaSize.width,
-              height: areaSize.height - cardShift,
+              height: Math.round(2 * centerY),
             }}
             dpPerMm={convertMmToDp(1, { ...scale, pxPerMm })}
             isUpright={isUpright}
             showsRuler={showsRuler}
-            isOverlaid={overlaysCard}
+            isOverlaid={isHeadingOverlaid}
           />
         </View>
       )}
-      {overlaysCard && showsRuler ? (
+      {isHeadingOverlaid && showsRuler ? (
         <View style={styles.rulerControls}>
           <Button label="Hide ruler" onPress={() => setShowsRuler(false)} />
         </View>
       ) : (
         <>
-          <View style={[styles.panel, overlaysCard && styles.overlaidHeading]}>
+          <View
+            testID="calibration-heading"
+            style={[
+              styles.panel,
+              isHeadingOverlaid && [
+                styles.overlaidHeading,
+                { marginTop: overlaidHeadingMargin },
+              ],
+            ]}
+          >
             <Typography
-              variant={overlaysCard ? 'subtitle' : 'title'}
+              variant={isHeadingOverlaid ? 'subtitle' : 'title'}
               role="heading"
-              align={overlaysCard ? 'center' : undefined}
+              align={isHeadingOverlaid ? 'center' : undefined}
               maxFontSizeMultiplier={BAR_FONT_SCALE_LIMIT}
             >
               Match a bank card
             </Typography>
             <Typography
               color="secondary"
-              align={overlaysCard ? 'center' : undefined}
+              align={isHeadingOverlaid ? 'center' : undefined}
               maxFontSizeMultiplier={1.15}
             >
               Lay it on the screen and resize the outline.
             </Typography>
           </View>
           <View
+            testID="calibration-controls"
             style={[
               styles.panel,
               styles.controls,
-              overlaysCard && styles.overlaidControls,
+              areControlsOverlaid && [
+                styles.overlaidControls,
+                { marginBottom: overlaidControlsMargin },
+              ],
             ]}
           >
             {save.hasFailed && <SaveFailureBanner />}
@@ -177,7 +190,6 @@ export function CardCalibration({
 const styles = StyleSheet.create({
   area: {
     flex: 1,
-    paddingTop: spacing.xs,
     alignItems: 'center',
     justifyContent: 'space-between',
   },
@@ -199,12 +211,10 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingBottom: spacing.xxl,
   },
-  // Inset, so that the ends of the card stay visible around the controls.
-  overlaidHeading: { marginTop: spacing.xl, paddingHorizontal: spacing.xl },
+  overlaidHeading: { paddingHorizontal: spacing.xl },
   overlaidControls: {
     width: '86%',
     maxWidth: 340,
-    marginBottom: spacing.xl,
     paddingHorizontal: 10,
     borderRadius: radii.lg,
     backgroundColor: colors.page,

@@ -13,7 +13,7 @@ import { SafetyStatements } from '../onboarding/SafetyStatements';
 
 const LIMITS = [
   'No clinician has reviewed Arcmin’s tables, charts or pictures, and it has not been validated in patients.',
-  'Every tool shows its method and source. Most figures come from secondary sources; where they could not be cross-checked, the result says so.',
+  'Each test and calculator shows its method and source. Most figures come from secondary sources; where they could not be cross-checked, the result says so.',
   'Sizes are true only after card calibration. Turn off night mode and colour filters for contrast and colour tests.',
 ];
 

@@ -39,6 +39,7 @@ function checkBundle(platform) {
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${mapPath}`,
+    `--assets-dest=${path.join(outputDirectory, platform)}`,
   );
   const sources = JSON.parse(readFileSync(mapPath, 'utf8')).sources.map(
     source => path.relative('.', source),

@@ -214,7 +214,7 @@ const styles = StyleSheet.create({
   overlaidHeading: { paddingHorizontal: spacing.xl },
   overlaidControls: {
     width: '86%',
-    maxWidth: 340,
+    maxWidth: 300,
     paddingHorizontal: 10,
     borderRadius: radii.lg,
     backgroundColor: colors.page,

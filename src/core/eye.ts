@@ -8,6 +8,11 @@ export const EYE_LABELS: Record<TestedEye, string> = {
   both: 'Both eyes',
 };
 
+export const SIDE_LABELS: Record<Eye, string> = {
+  right: 'Right',
+  left: 'Left',
+};
+
 export const EYE_OPTIONS = EYES.map(eye => ({
   value: eye,
   label: EYE_LABELS[eye],

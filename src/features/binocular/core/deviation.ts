@@ -7,11 +7,6 @@ export interface Deviation {
   higherEye: Eye | null;
 }
 
-export const SIDE_LABELS: Record<Eye, string> = {
-  right: 'Right',
-  left: 'Left',
-};
-
 /**
  * `redOffset` is where the patient sees the red target relative to the green one: x to their
  * right, y downwards. On a dark background the red-lens eye sees the red target, and an eye's

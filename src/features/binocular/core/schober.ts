@@ -1,9 +1,10 @@
 import { convertMmToDp, type DisplayScale } from '../../../core/displayScale';
+import { SIDE_LABELS } from '../../../core/eye';
 import { formatCompact } from '../../../core/formatNumber';
 import { clamp, type Point, type Size } from '../../../core/math';
 import type { Eye } from '../../../types/records';
 import type { ResultSummary } from '../../../types/result';
-import { classifyDeviation, SIDE_LABELS } from './deviation';
+import { classifyDeviation } from './deviation';
 
 // "Pd" is prism dioptres: 1 Δ is a displacement of one hundredth of the distance.
 

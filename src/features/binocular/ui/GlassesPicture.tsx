@@ -3,10 +3,9 @@ import { G, Path } from 'react-native-svg';
 
 import { DiagramText } from '../../../components/ui/DiagramText';
 import { Illustration } from '../../../components/ui/Illustration';
-import { EYES } from '../../../core/eye';
+import { EYES, SIDE_LABELS } from '../../../core/eye';
 import { createBoxPath } from '../../../core/shapePath';
 import type { Eye } from '../../../types/records';
-import { SIDE_LABELS } from '../core/deviation';
 import { ILLUSTRATION_COLORS } from './illustrationColors';
 
 /** As the examiner sees the wearer: the right eye is on the left. */

@@ -1,3 +1,4 @@
+import { SIDE_LABELS } from '../../../core/eye';
 import { formatDecimal } from '../../../core/formatNumber';
 import type { Eye } from '../../../types/records';
 
@@ -23,11 +24,6 @@ export interface MuscleDose extends Muscle<RectusCode> {
   action: SurgicalAction;
   doseMm: number;
 }
-
-export const SIDE_LABELS: Record<Eye, string> = {
-  right: 'Right',
-  left: 'Left',
-};
 
 export const ACTION_LABELS: Record<SurgicalAction, string> = {
   recess: 'Recess',

@@ -1,6 +1,7 @@
+import { SIDE_LABELS } from '../../../core/eye';
 import type { Eye } from '../../../types/records';
 import type { DataTable } from '../../../types/result';
-import { abbreviateMuscle, SIDE_LABELS, type Muscle } from './muscle';
+import { abbreviateMuscle, type Muscle } from './muscle';
 
 /** `none` is the answer "No difference". */
 type StepAnswer = Eye | 'none';
